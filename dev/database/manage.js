@@ -1,0 +1,26 @@
+import { explainConnectionFailure } from "@morselway/server/database/connectionAdvice";
+import pg from "pg";
+import { databaseAddress } from "./address.js";
+
+const onServer = async (sql, values) => {
+  const connectionString = databaseAddress("postgres");
+  const client = new pg.Client({ connectionString });
+  await client.connect().catch((error) => {
+    throw explainConnectionFailure(error, connectionString);
+  });
+  try {
+    return await client.query(sql, values);
+  } finally {
+    await client.end();
+  }
+};
+
+export const createDatabase = async (name, template = "template0") => {
+  await onServer(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
+  return databaseAddress(name);
+};
+
+export const dropDatabase = (name) =>
+  onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);

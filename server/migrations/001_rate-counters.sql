@@ -1,0 +1,5 @@
+create table rate_counters (
+  key bytea primary key,
+  used integer not null,
+  resets_at timestamptz not null
+);

@@ -1,0 +1,13 @@
+const mapboxStyle = (style, token) =>
+  `https://api.mapbox.com/styles/v1/mapbox/${style}/tiles/256/{z}/{x}/{y}@2x?access_token=${token}`;
+
+export const mapboxTiles = (token) => ({
+  light: mapboxStyle("streets-v12", token),
+  dark: mapboxStyle("dark-v11", token),
+  showsMapboxLogo: true,
+  credits: [
+    { text: "© Mapbox", url: "https://www.mapbox.com/about/maps/" },
+    { text: "© OpenStreetMap", url: "https://www.openstreetmap.org/copyright" },
+    { text: "Improve this map", url: "https://www.mapbox.com/map-feedback/" },
+  ],
+});
