@@ -1,0 +1,116 @@
+-- Unlike PostGIS, cube ships with PostgreSQL and needs no superuser.
+create extension if not exists cube;
+
+-- Meters from the earth's centre: no seam at the antimeridian or the poles.
+create function earth_point(lat float8, lng float8) returns cube
+immutable parallel safe
+return cube(array[
+  6371008.7714 * cos(radians(lat)) * cos(radians(lng)),
+  6371008.7714 * cos(radians(lat)) * sin(radians(lng)),
+  6371008.7714 * sin(radians(lat))
+]);
+
+-- A fourth axis on which each tenth of a star below five is 20 km, more than any search radius.
+-- "Nearest first" then means "best rated, then nearest", and an index can answer it.
+-- The axis has a thickness because GiST chooses pages by volume.
+create function rated_point(point cube, rating float8) returns cube
+immutable parallel safe
+return cube(point, (5 - coalesce(rating, 0)) * 200000, (5 - coalesce(rating, 0)) * 200000 + 1000);
+
+create table cities (
+  id integer primary key generated always as identity,
+  name text not null,
+  folded_name text not null,
+  country text not null,
+  unique (folded_name, country)
+);
+
+-- What people can centre a search on: each city, and its districts.
+create table districts (
+  id text primary key,
+  city_id integer not null references cities,
+  kind text not null check (kind in ('city', 'district')),
+  name text not null,
+  search_text text not null,
+  lat float8 not null,
+  lng float8 not null,
+  point cube not null generated always as (earth_point(lat, lng)) stored,
+  venue_count integer not null
+);
+
+create index on districts using gist (point);
+
+-- Built from venue_facts, except for the columns that reviews and perks keep.
+create table venues (
+  id text primary key,
+  key bigint not null unique generated always as identity,
+  name text not null,
+  lat float8 not null,
+  lng float8 not null,
+  point cube not null generated always as (earth_point(lat, lng)) stored,
+  kind text not null,
+  status text not null check (status in ('open', 'closed_for_now', 'closed_for_good')),
+  listed boolean not null,
+  address text,
+  district text,
+  city text,
+  country text,
+  time_zone text not null,
+  cuisine text[] not null,
+  price_level smallint check (price_level between 1 and 4),
+  atmosphere text[] not null,
+  tags text[] not null,
+  only_diet text,
+  confirmed_by_diners text[] not null,
+  external_rating float8,
+  external_rating_count integer,
+  external_source text,
+  opening_hours jsonb,
+  photo_refs jsonb not null,
+  photo_credits jsonb not null,
+  credits jsonb not null,
+  phone text,
+  website text,
+  tax_number text,
+  receipt_names text[] not null,
+  fetched_at timestamptz not null,
+  search_text text not null,
+  -- opening_hours on the venue's clock: minutes since Monday, then minutes since 1970.
+  open_weekly int4multirange,
+  exception_days int4multirange,
+  open_exceptionally int4multirange,
+
+  app_rating float8,
+  verified_count integer not null default 0,
+  perk text
+);
+
+-- Each holds what its searches filter on, so that only a page's own rows are read from the table.
+create index venues_by_distance on venues using gist (point)
+  include (key, kind, cuisine, price_level, atmosphere, tags, app_rating, external_rating, lat, lng,
+    search_text, time_zone, open_weekly, exception_days, open_exceptionally)
+  where listed;
+
+create index venues_by_app_rating on venues using gist (rated_point(point, app_rating))
+  include (key, kind, cuisine, price_level, atmosphere, tags, app_rating, point)
+  where listed;
+
+create index venues_by_external_rating on venues using gist (rated_point(point, external_rating))
+  include (key, kind, cuisine, price_level, atmosphere, tags, external_rating, point)
+  where listed;
+
+create index venues_unlisted on venues using gist (point) where not listed;
+
+create table venue_facts (
+  source text not null check (source in ('import', 'provider', 'diners', 'editors')),
+  source_id text not null,
+  venue_id text not null references venues on delete cascade deferrable initially deferred,
+  facts jsonb not null,
+  recorded_at timestamptz not null,
+  primary key (source, source_id),
+  unique (venue_id, source)
+);
+
+create index on venue_facts (recorded_at) where source = 'provider';
+
+create index on venue_facts ((facts ->> 'hoursDueOn')) where facts ->> 'hoursDueOn' is not null;

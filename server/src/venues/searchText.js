@@ -1,0 +1,24 @@
+import { spellings } from "@morselway/rules/fold";
+
+// It has to fit in an index row.
+const MAX_LENGTH = 600;
+
+/** What a `search_text` column holds: each word of these texts, in each way to type it. */
+export const toSearchText = (texts) => {
+  const words = texts
+    .filter(Boolean)
+    .flatMap(spellings)
+    .flatMap((text) => text.split(" "));
+  return [...new Set(words)].join(" ").slice(0, MAX_LENGTH).toWellFormed();
+};
+
+const toPattern = (word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
+
+/** SQL: `search_text` holds every word of `q`. */
+export const holdsWords = (q, bind) => {
+  const ways = spellings(q).map(
+    (text) =>
+      `search_text like all(${bind(text.split(" ").map(toPattern))}::text[])`,
+  );
+  return `(${ways.join(" or ")})`;
+};
