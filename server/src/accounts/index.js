@@ -1,1 +1,20 @@
-export default {};
+import { emailInput } from "@morselway/rules/accounts/user";
+import { profileEndpoints } from "./profileEndpoints.js";
+import { grantEditor } from "./users.js";
+
+export default {
+  endpoints: [profileEndpoints],
+  commands: {
+    "grant-editor": {
+      usage: "grant-editor EMAIL",
+      positional: "email",
+      input: emailInput,
+      run: async (context, { email }, print) => {
+        await grantEditor(context, email);
+        print(
+          `${email} is an editor. Sign in with that address and open Profile.`,
+        );
+      },
+    },
+  },
+};

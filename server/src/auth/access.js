@@ -11,6 +11,7 @@ const MAY_ENTER = {
 /** Every endpoint names who may call it, in `config.access`, and finds the caller in `request.user`. */
 export const guardEndpoints = (api, context) => {
   api.decorateRequest("user", null);
+  api.decorateRequest("sessionId", null);
 
   api.addHook("onRoute", ({ method, url, config }) => {
     if (!MAY_ENTER[config?.access])
@@ -19,7 +20,7 @@ export const guardEndpoints = (api, context) => {
 
   api.addHook("onRequest", async (request) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, "");
-    if (token) request.user = (await readSession(context, token)).user;
+    if (token) Object.assign(request, await readSession(context, token));
 
     if (MAY_ENTER[request.routeOptions.config.access](request.user)) return;
     if (!request.user)

@@ -1,1 +1,26 @@
-export default {};
+import * as z from "zod";
+import { authEndpoints } from "./endpoints.js";
+import { linkPage } from "./linkPage.js";
+import { smtpMailer } from "./mail/smtpMailer.js";
+
+const forgetLapsedSecrets = async ({ db, now }) => {
+  for (const table of ["mailed_codes", "sessions", "sign_in_tickets"]) {
+    await db.run(`delete from ${table} where expires_at <= $1`, [now()]);
+  }
+};
+
+export default {
+  settings: {
+    SMTP_URL: z.url({
+      protocol: /^smtps?$/,
+      error: "must look like smtps://user:password@host:465",
+    }),
+    MAIL_FROM: z.string().includes("@", "must hold an e-mail address"),
+  },
+  services: (settings) => ({ mailer: smtpMailer(settings) }),
+  endpoints: authEndpoints,
+  pages: linkPage,
+  jobs: {
+    forgetLapsedSecrets: { schedule: "11 * * * *", run: forgetLapsedSecrets },
+  },
+};

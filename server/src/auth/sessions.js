@@ -2,23 +2,43 @@ import { jwtVerify, SignJWT } from "jose";
 import { Refusal } from "../errors.js";
 import { keyFor } from "./keys.js";
 
+const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
+
 const sessionEnded = () =>
   new Refusal(401, "session_ended", "Your session has ended. Sign in again.");
 
-export const startSession = async ({ db, settings, now }, userId) => {
-  const session = await db.row(
-    "insert into sessions (user_id, created_at) values ($1, $2) returning id",
-    [userId, now()],
-  );
-  return new SignJWT({ sid: session.id })
+const nextExpiry = ({ now }) => new Date(now().getTime() + IDLE_LIMIT_MS);
+
+const signSession = ({ settings, now }, session) =>
+  new SignJWT({ sid: session.id })
     .setProtectedHeader({ alg: "HS256" })
-    .setSubject(userId)
+    .setSubject(session.userId)
     .setIssuedAt(now())
+    .setExpirationTime(session.expiresAt)
     .sign(keyFor(settings, "session"));
+
+export const startSession = async (context, userId) =>
+  signSession(
+    context,
+    await context.db.row(
+      "insert into sessions (user_id, expires_at) values ($1, $2) returning *",
+      [userId, nextExpiry(context)],
+    ),
+  );
+
+export const renewSession = async (context, sessionId) => {
+  const session = await context.db.row(
+    "update sessions set expires_at = $2 where id = $1 returning *",
+    [sessionId, nextExpiry(context)],
+  );
+  if (!session) throw sessionEnded();
+  return signSession(context, session);
 };
 
+/** The user is read afresh, so sign-out, deletion and a new role count at once. */
 export const readSession = async ({ db, settings, now }, token) => {
   const { payload } = await jwtVerify(token, keyFor(settings, "session"), {
+    algorithms: ["HS256"],
     currentDate: now(),
   }).catch(() => {
     throw sessionEnded();
@@ -28,5 +48,14 @@ export const readSession = async ({ db, settings, now }, token) => {
     [payload.sid],
   );
   if (!user) throw sessionEnded();
-  return { user };
+  return { user, sessionId: payload.sid };
 };
+
+export const endSession = (db, sessionId) =>
+  db.run("delete from sessions where id = $1", [sessionId]);
+
+export const endOtherSessions = (db, userId, keptId) =>
+  db.run("delete from sessions where user_id = $1 and id <> $2", [
+    userId,
+    keptId,
+  ]);

@@ -1,0 +1,84 @@
+import { codeInput, linkInput } from "@morselway/rules/accounts/signIn";
+import { emailInput, user } from "@morselway/rules/accounts/user";
+import * as z from "zod";
+import { findOrCreateUser } from "../accounts/users.js";
+import { clientOf } from "./clientOf.js";
+import { signInMail } from "./mail/messages.js";
+import { mailCode, redeemCode, redeemLink } from "./mailedCodes.js";
+import { endSession, renewSession, startSession } from "./sessions.js";
+
+const session = z.object({ token: z.string(), user });
+
+const proof = z.union([codeInput, linkInput], {
+  error: "Send an e-mail address with its code, or a provider's proof.",
+});
+
+const userProvedBy = async (context, body, client) => {
+  const claim = { email: body.email, client };
+  if (body.link) await redeemLink(context, claim, body.link);
+  else await redeemCode(context, claim, body.code);
+  return findOrCreateUser(context, body.email);
+};
+
+export const authEndpoints = (api, context) => {
+  api.post(
+    "/auth/magic-link",
+    {
+      config: { access: "guest" },
+      schema: {
+        summary: "Mail a sign-in link and code",
+        body: emailInput,
+        response: { 200: z.object({ sent: z.literal(true) }) },
+      },
+    },
+    async (request) => {
+      const { email } = request.body;
+      await mailCode(context, { email, client: clientOf(request) }, (secrets) =>
+        signInMail(context.settings.PUBLIC_URL, email, secrets),
+      );
+      return { sent: true };
+    },
+  );
+
+  api.post(
+    "/auth/token",
+    {
+      config: { access: "guest" },
+      schema: {
+        summary:
+          "Exchange a mailed code or link, or a provider's proof, for a session",
+        body: proof,
+        response: { 200: session },
+      },
+    },
+    async (request) => {
+      const proved = await userProvedBy(
+        context,
+        request.body,
+        clientOf(request),
+      );
+      return { token: await startSession(context, proved.id), user: proved };
+    },
+  );
+
+  api.post(
+    "/auth/renew",
+    {
+      config: { access: "diner" },
+      schema: { summary: "Extend this session", response: { 200: session } },
+    },
+    async (request) => ({
+      token: await renewSession(context, request.sessionId),
+      user: request.user,
+    }),
+  );
+
+  api.post(
+    "/auth/sign-out",
+    { config: { access: "diner" }, schema: { summary: "End this session" } },
+    async (request, reply) => {
+      await endSession(context.db, request.sessionId);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,40 @@
+const MINUTE = 60;
+const DAY = 24 * 60 * MINUTE;
+
+export const TRIES_PER_CODE = 5;
+
+export const MAIL_LIMITS = {
+  email: {
+    name: "mails to an address",
+    max: 5,
+    seconds: 15 * MINUTE,
+    message:
+      "We've sent that address several codes. Use the newest one, or ask again in 15 minutes.",
+  },
+  client: {
+    name: "mails for a client",
+    max: 30,
+    seconds: 15 * MINUTE,
+    message:
+      "Too many codes were asked for from your network. Try again in 15 minutes.",
+  },
+};
+
+// These span codes, so a new code buys no new guesses. Links can't be guessed and stay
+// exempt, so a stranger's wrong guesses lock nobody out.
+export const GUESS_LIMITS = {
+  email: {
+    name: "guesses at an address",
+    max: 15,
+    seconds: DAY,
+    message:
+      "Too many wrong codes for that address. Use the link in the sign-in e-mail, or try tomorrow.",
+  },
+  client: {
+    name: "guesses by a client",
+    max: 100,
+    seconds: 15 * MINUTE,
+    message:
+      "Too many wrong codes came from your network. Try again in 15 minutes.",
+  },
+};

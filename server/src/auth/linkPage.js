@@ -1,0 +1,33 @@
+import { linkInput, signInPaths } from "@morselway/rules/accounts/signIn";
+import { APP_SCHEME } from "@morselway/rules/links";
+import { html } from "../http/markup.js";
+import { sendPage } from "../sharing/page.js";
+
+const waysIn = (mailed) => {
+  const path = `${signInPaths.linkScreen}?${new URLSearchParams(mailed)}`;
+  return html`
+    <a class="button" href="${APP_SCHEME}:/${path}">Open the app</a>
+    <a class="button secondary" href="${path}">Continue in this browser</a>
+    <p class="quiet">
+      Signing in on another device? Type the code from the e-mail there.
+    </p>
+  `;
+};
+
+const CUT_SHORT = html`
+  <p class="card">
+    Part of this link is missing. Type the code from the e-mail in the app
+    instead.
+  </p>
+`;
+
+/** Mail scanners open links before people do, so this page spends nothing. */
+export const linkPage = (site) =>
+  site.get(signInPaths.mailedLink, async (request, reply) => {
+    const { data: mailed } = linkInput.safeParse(request.query);
+    return sendPage(reply.code(mailed ? 200 : 400), {
+      title: "Sign in to Morselway",
+      subtitle: mailed?.email,
+      body: mailed ? waysIn(mailed) : CUT_SHORT,
+    });
+  });

@@ -1,0 +1,5 @@
+export default {
+  "GET /config": "everyone",
+  "GET /health": "everyone",
+  "GET /openapi.json": "everyone",
+};
