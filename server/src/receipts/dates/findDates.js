@@ -1,0 +1,84 @@
+import { plain } from "../print.js";
+import { monthNamed } from "./months.js";
+
+const MONTH_FIRST = new Set("US PR GU AS VI MP FM MH PW".split(" "));
+const EITHER_WAY = new Set("CA PH PA BZ".split(" "));
+const YEAR_FIRST = new Set("SE LT HU JP CN KR TW MN CA".split(" "));
+
+// The reader drops spaces, so a time may touch either end of a date. Other digits may not.
+const START = String.raw`(?:(?<!\d|\d[./-])|(?<=\d:\d\d-?))`;
+const END = String.raw`(?:(?![./:-]?\d)|(?=[/-]?\d\d?:\d\d))`;
+const YEAR = String.raw`(?<year>20\d\d|\d\d)`;
+const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er)?`;
+const MONTH = String.raw`(?<name>[a-z]{3,10}?)`;
+const GAP = String.raw`[\s.,'’"/-]`;
+
+const pattern = (source) => new RegExp(source + END, "g");
+
+const PATTERNS = [
+  pattern(
+    String.raw`${START}(?<year>20\d\d)(?<sign>[./-]) ?(?<month>\d\d?)\k<sign> ?(?<day>\d\d?)`,
+  ),
+  pattern(String.raw`(?<year>20\d\d)年 ?(?<month>\d\d?)月 ?(?<day>\d\d?)`),
+  pattern(
+    String.raw`${START}(?<first>\d\d?) ?(?<sign>[./-]) ?(?<second>\d\d?) ?\k<sign> ?${YEAR}`,
+  ),
+  pattern(
+    `${START}${DAY}${GAP}{0,2}(?:de ?)??${MONTH}${GAP}{0,3}(?:de ?)?${YEAR}`,
+  ),
+  pattern(
+    `(?<![a-z])${MONTH}${GAP}{0,2}${DAY}(?:${GAP}{1,3}|(?=20\\d\\d))${YEAR}`,
+  ),
+];
+
+const TWELVE_HOUR_CLOCK = /\d:\d\d ?[ap]\.?m/;
+const DEADLINE =
+  /valid|expir|\bexp\b|until|thru(?=\W*\d+[./-])(?<!drive.?thru)|through|before|redeem|coupon|voucher|\boffer|\bends\b|use ?by|gultig|gutschein|\bbis\b|valable|jusqu|hasta|caduca|scade|geldig|giltig|voimassa|gecerli|wazn/;
+
+const dayOf = (year, month, day) => {
+  const date = new Date(Date.UTC(2000 + (year % 100), month - 1, day));
+  const exists =
+    date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(day);
+  return exists ? date.toISOString().slice(0, 10) : null;
+};
+
+const readNumbers = ({ first, second, year }, { country, twelveHour }) => {
+  const dayFirst = dayOf(year, second, first);
+  const monthFirst = dayOf(year, first, second);
+  if (MONTH_FIRST.has(country)) return [monthFirst ?? dayFirst];
+  return [
+    YEAR_FIRST.has(country) && year.length === 2 && dayOf(first, second, year),
+    dayFirst ?? monthFirst,
+    // A till that prints AM or PM often keeps its American order too.
+    (twelveHour || EITHER_WAY.has(country)) && monthFirst,
+  ];
+};
+
+const daysMeant = (parts, till) => {
+  const { year, month, name, day } = parts;
+  const days = parts.first
+    ? readNumbers(parts, till)
+    : [dayOf(year, month ?? monthNamed(name), day)];
+  return [...new Set(days.filter(Boolean))];
+};
+
+/** "Valid until" stands before its date, or on the line above when the date begins a line. */
+const isDeadline = (before, lineAbove = "") =>
+  DEADLINE.test(before) ||
+  (before.trim() === "" && DEADLINE.test(lineAbove.replace(/.*\d/, "")));
+
+/** The dates on a receipt, other than deadlines. Each is a list of the days it may mean, likeliest first. */
+export const findDates = (printedLines, country) => {
+  const lines = printedLines.map(plain);
+  const twelveHour = lines.some((line) => TWELVE_HOUR_CLOCK.test(line));
+
+  return lines
+    .flatMap((line, row) =>
+      PATTERNS.flatMap((each) => [...line.matchAll(each)])
+        .filter(
+          ({ index }) => !isDeadline(line.slice(0, index), lines[row - 1]),
+        )
+        .map(({ groups }) => daysMeant(groups, { country, twelveHour })),
+    )
+    .filter((days) => days.length > 0);
+};

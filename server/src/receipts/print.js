@@ -1,0 +1,31 @@
+import { fold } from "@morselway/rules/fold";
+
+const LOOKALIKES = { 0: "o", 1: "i", l: "i", 5: "s" };
+
+const AMOUNT =
+  /(?<![\d.,:/-])-?(\d{1,3}(?:[.,]\d{3})*|\d{4,6})[.,]\d\d(?![\d%]|[.,:/-]\d)/g;
+// Yen, forints and rupiah have no decimals: a whole sum beside a currency sign or a word for "total".
+const WHOLE_AMOUNT =
+  /(?:\p{Sc}|total|summ[ae]|osszesen|celkem|合计|合計)[\s:]*(\d[\d.,]*\d)/gu;
+
+/** A line in plain lower case. The reader drops accents and sometimes gives full-width signs. */
+export const plain = (line) =>
+  line.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+
+export const wordsOf = (text) =>
+  fold(plain(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** What survives a reading: no spaces, no signs, and no telling 0 from O or 1 from l. */
+export const skeleton = (text) =>
+  wordsOf(text)
+    .join("")
+    .replace(/[01l5]/g, (sign) => LOOKALIKES[sign]);
+
+export const digitsOf = (text) => text.replace(/\D/g, "");
+
+/** The sums of money on a line, each as a whole number of its smallest unit. */
+export const amountsIn = (line) => {
+  const text = plain(line);
+  const amounts = text.match(AMOUNT) ?? text.match(WHOLE_AMOUNT) ?? [];
+  return amounts.map((amount) => Number(digitsOf(amount)));
+};
