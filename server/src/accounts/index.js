@@ -1,9 +1,10 @@
 import { emailInput } from "@morselway/rules/accounts/user";
+import { preferenceEndpoints } from "./preferenceEndpoints.js";
 import { profileEndpoints } from "./profileEndpoints.js";
 import { grantEditor } from "./users.js";
 
 export default {
-  endpoints: [profileEndpoints],
+  endpoints: [profileEndpoints, preferenceEndpoints],
   commands: {
     "grant-editor": {
       usage: "grant-editor EMAIL",

@@ -8,4 +8,6 @@ export default {
   "DELETE /me": "signedIn",
   "POST /me/email-code": "signedIn",
   "PUT /me/email": "signedIn",
+  "GET /preferences": "signedIn",
+  "PUT /preferences": "signedIn",
 };
