@@ -43,7 +43,8 @@ create index on identities (user_id);
 -- One-use steps of a sign-in with Apple or Google.
 create table sign_in_tickets (
   hash bytea primary key,
-  sealed_contents text not null,
+  user_id uuid references users on delete cascade,
+  contents jsonb not null,
   expires_at timestamptz not null
 );
 

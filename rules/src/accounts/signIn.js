@@ -23,4 +23,22 @@ const code = z
 
 export const codeInput = z.object({ email, code });
 
-export const linkInput = z.object({ email, link: z.string().min(1).max(200) });
+const secret = z.string().min(1).max(200);
+
+export const linkInput = z.object({ email, link: secret });
+
+export const provider = z.enum(Object.keys(PROVIDER_NAMES));
+
+/** Each way to earn a session. */
+export const proof = z.union(
+  [
+    codeInput,
+    linkInput,
+    z.object({ grant: secret, codeVerifier: secret }),
+    z.object({ provider, idToken: z.string().max(8000), nonce: secret }),
+  ],
+  {
+    error:
+      "Send an address with its code or link, or a provider's ID token with its nonce.",
+  },
+);

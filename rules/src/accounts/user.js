@@ -36,7 +36,7 @@ export const user = z.object({
   role: z.enum(["diner", "staff", "editor"]),
   staffBusinessId: z.uuid().nullable(),
   memberAlerts: z.boolean(),
-  createdAt: z.date(),
+  createdAt: z.coerce.date(),
 });
 
 /** What other people see. Until a name is chosen, it is never a part of the address. */

@@ -1,10 +1,11 @@
 import { emailInput } from "@morselway/rules/accounts/user";
+import { favouriteEndpoints } from "./favouriteEndpoints.js";
 import { preferenceEndpoints } from "./preferenceEndpoints.js";
 import { profileEndpoints } from "./profileEndpoints.js";
 import { grantEditor } from "./users.js";
 
 export default {
-  endpoints: [profileEndpoints, preferenceEndpoints],
+  endpoints: [profileEndpoints, preferenceEndpoints, favouriteEndpoints],
   commands: {
     "grant-editor": {
       usage: "grant-editor EMAIL",

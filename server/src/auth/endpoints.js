@@ -1,19 +1,21 @@
-import { codeInput, linkInput } from "@morselway/rules/accounts/signIn";
+import { preferences } from "@morselway/rules/accounts/preferences";
+import { proof } from "@morselway/rules/accounts/signIn";
 import { emailInput, user } from "@morselway/rules/accounts/user";
 import * as z from "zod";
+import { findPreferences } from "../accounts/preferences.js";
 import { findOrCreateUser } from "../accounts/users.js";
 import { clientOf } from "./clientOf.js";
 import { signInMail } from "./mail/messages.js";
 import { mailCode, redeemCode, redeemLink } from "./mailedCodes.js";
+import { redeemGrant, redeemIdToken } from "./providers/signIn.js";
 import { endSession, renewSession, startSession } from "./sessions.js";
 
 const session = z.object({ token: z.string(), user });
 
-const proof = z.union([codeInput, linkInput], {
-  error: "Send an e-mail address with its code, or a provider's proof.",
-});
-
 const userProvedBy = async (context, body, client) => {
+  if (body.grant) return redeemGrant(context, body);
+  if (body.provider) return redeemIdToken(context, body);
+
   const claim = { email: body.email, client };
   if (body.link) await redeemLink(context, claim, body.link);
   else await redeemCode(context, claim, body.code);
@@ -48,7 +50,9 @@ export const authEndpoints = (api, context) => {
         summary:
           "Exchange a mailed code or link, or a provider's proof, for a session",
         body: proof,
-        response: { 200: session },
+        response: {
+          200: session.extend({ preferences: preferences.nullable() }),
+        },
       },
     },
     async (request) => {
@@ -57,7 +61,11 @@ export const authEndpoints = (api, context) => {
         request.body,
         clientOf(request),
       );
-      return { token: await startSession(context, proved.id), user: proved };
+      return {
+        token: await startSession(context, proved.id),
+        user: proved,
+        preferences: await findPreferences(context.db, proved.id),
+      };
     },
   );
 

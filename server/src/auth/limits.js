@@ -38,3 +38,10 @@ export const GUESS_LIMITS = {
       "Too many wrong codes came from your network. Try again in 15 minutes.",
   },
 };
+
+export const PROVIDER_LIMIT = {
+  name: "provider sign-ins by a client",
+  max: 100,
+  seconds: 15 * MINUTE,
+  message: "Too many sign-ins came from your network. Try again in 15 minutes.",
+};

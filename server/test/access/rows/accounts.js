@@ -1,6 +1,10 @@
 export default {
   "POST /auth/magic-link": "everyone",
   "POST /auth/token": "everyone",
+  "POST /auth/nonce": "everyone",
+  "GET /auth/:provider/start": "everyone",
+  "GET /auth/:provider/callback": "everyone",
+  "POST /auth/:provider/callback": "everyone",
   "POST /auth/renew": "signedIn",
   "POST /auth/sign-out": "signedIn",
   "GET /me": "signedIn",
@@ -10,4 +14,7 @@ export default {
   "PUT /me/email": "signedIn",
   "GET /preferences": "signedIn",
   "PUT /preferences": "signedIn",
+  "GET /favourites": "signedIn",
+  "PUT /favourites/:venueId": "signedIn",
+  "DELETE /favourites/:venueId": "signedIn",
 };
