@@ -1,1 +1,3 @@
-export default {};
+import { alertEndpoints } from "./endpoints.js";
+
+export default { endpoints: alertEndpoints };
