@@ -35,6 +35,7 @@ create table districts (
   lat float8 not null,
   lng float8 not null,
   point cube not null generated always as (earth_point(lat, lng)) stored,
+  reach_meters integer not null,
   venue_count integer not null
 );
 
@@ -114,3 +115,5 @@ create table venue_facts (
 create index on venue_facts (recorded_at) where source = 'provider';
 
 create index on venue_facts ((facts ->> 'hoursDueOn')) where facts ->> 'hoursDueOn' is not null;
+
+create index on venue_facts ((facts ->> 'cityId')) where source = 'import';

@@ -116,6 +116,13 @@ export const nearbyQuery = filterQuery.extend({
   ...pageQuery.shape,
 });
 
+// A view is the circle that the map shows, when that is less than the whole result.
+export const mapQuery = filterQuery.extend({
+  viewLat: queryNumber(position.shape.lat.optional()),
+  viewLng: queryNumber(position.shape.lng.optional()),
+  viewKm: queryNumber(z.number().min(0.001).max(20_000).optional()),
+});
+
 export const venuePage = z.object({
   venues: z.array(venue),
   next: z.string().nullable(),

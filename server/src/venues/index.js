@@ -1,1 +1,3 @@
-export default {};
+import { venueEndpoints } from "./endpoints.js";
+
+export default { endpoints: [venueEndpoints] };

@@ -1,4 +1,6 @@
 import { DAY_MINUTES, MINUTE_MS } from "@morselway/rules/venues/clock";
+import timeZoneAt from "@photostructure/tz-lookup";
+import { IANAZone } from "luxon";
 
 const WHOLE_DAY = [{ from: 0, to: DAY_MINUTES }];
 
@@ -29,4 +31,20 @@ export const toOpenColumns = ({ openingHours, status }) => {
     ),
     openExceptionally: toMultirange(dated),
   };
+};
+
+// 1970 began on a Thursday.
+const isOpenAtMinute = (minute) =>
+  `case when exception_days @> ${minute} then open_exceptionally @> ${minute}
+   else open_weekly @> (${minute} + ${3 * DAY_MINUTES}) % ${7 * DAY_MINUTES} end`;
+
+/** SQL: the venue is known to be open. Nearly all share the centre's clock, so that is read once. */
+export const isOpenAt = (instant, centre, bind) => {
+  const zone = timeZoneAt(centre.lat, centre.lng);
+  const minuteHere =
+    Math.floor(instant / MINUTE_MS) +
+    IANAZone.create(zone).offset(instant.getTime());
+  const minuteThere = `floor(date_part('epoch', ${bind(instant)}::timestamptz at time zone time_zone) / 60)::int`;
+  return `case when time_zone = ${bind(zone)} then ${isOpenAtMinute(`${bind(minuteHere)}::int`)}
+    else ${isOpenAtMinute(minuteThere)} end`;
 };

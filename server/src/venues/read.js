@@ -26,9 +26,11 @@ export const readVenues = async ({ db, now }, ids) => {
   return ids.flatMap((id) => byId.get(id) ?? []);
 };
 
+export const venueNotFound = () =>
+  new Refusal(404, "venue_not_found", "We can't find that place.");
+
 export const readVenue = async (context, id) => {
   const [venue] = await readVenues(context, [id]);
-  if (!venue)
-    throw new Refusal(404, "venue_not_found", "We can't find that place.");
+  if (!venue) throw venueNotFound();
   return venue;
 };

@@ -1,7 +1,7 @@
 import { buildVenue } from "./buildVenue.js";
 import { saveVenues } from "./saveVenues.js";
 
-export const DISTRICT_REACH_METERS = 3000;
+const DISTRICT_REACH_METERS = 3000;
 
 const CITY_REACH_METERS = 15_000;
 
@@ -9,7 +9,7 @@ const withWhereabouts = async (db, venues) => {
   const nearest = await db.rows(
     `select place.id, cities.name as city, cities.country,
        (select name from districts
-        where kind = 'district' and point <@ cube_enlarge(here, $4, 3) and point <-> here <= $4
+        where kind = 'district' and point <@ cube_enlarge(here, $4, 3) and point <-> here <= reach_meters
         order by point <-> here limit 1) as district
      from unnest($1::text[], $2::float8[], $3::float8[]) as place (id, lat, lng),
        earth_point(place.lat, place.lng) as here,

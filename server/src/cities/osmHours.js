@@ -1,0 +1,149 @@
+import {
+  addDays,
+  DAY_MINUTES,
+  weekdayOf,
+  WEEKDAYS,
+} from "@morselway/rules/venues/clock";
+import OpeningHours from "opening_hours";
+
+// Dated hours are worked out this far ahead, and again long before they run out.
+const WEEKS_AHEAD = 16;
+const RENEW_AFTER_DAYS = 28;
+// Enough for two plain weeks to outvote one in which the clocks change.
+const WEEKS_IF_STABLE = 3;
+// They have to fit in an index row.
+const MAX_RANGES = 240;
+
+// The library knows no clock but the process's. Nothing else runs before it is put back.
+const inTimeZone = (timeZone, work) => {
+  const { TZ } = process.env;
+  process.env.TZ = timeZone;
+  try {
+    return work();
+  } finally {
+    if (TZ === undefined) delete process.env.TZ;
+    else process.env.TZ = TZ;
+  }
+};
+
+const midnightOf = (date) => new Date(`${date}T00:00`);
+
+const minutesOf = (time) => time.getHours() * 60 + time.getMinutes();
+
+const rangesOn = (intervals, date) => {
+  const [start, end] = [date, addDays(date, 1)].map(midnightOf);
+  return intervals
+    .filter(
+      ([from, to]) =>
+        from.getTime() < end.getTime() && to.getTime() > start.getTime(),
+    )
+    .map(([from, to, isUnknown, comment]) => ({
+      from: from <= start ? 0 : minutesOf(from),
+      to: to >= end ? DAY_MINUTES : minutesOf(to),
+      ...(isUnknown && {
+        doubt: /open end/i.test(comment) ? "open_end" : "unknown",
+      }),
+    }))
+    .filter(({ from, to }) => from < to)
+    .reduce((ranges, range) => {
+      const last = ranges.at(-1);
+      const carriesOn = last?.to === range.from && last.doubt === range.doubt;
+      return carriesOn
+        ? ranges.with(-1, { ...last, to: range.to })
+        : [...ranges, range];
+    }, []);
+};
+
+const commonest = (texts) => {
+  const count = (text) => texts.filter((other) => other === text).length;
+  return texts.reduce((best, text) =>
+    count(text) > count(best) ? text : best,
+  );
+};
+
+const expand = (text, { lat, lng, country, region }, today) => {
+  const rules = new OpeningHours(
+    text,
+    {
+      lat: String(lat),
+      lon: String(lng),
+      address: { country_code: country.toLowerCase(), state: region },
+    },
+    { locale: "en" },
+  );
+  const isStable = rules.isWeekStable();
+  const dates = Array.from(
+    { length: 7 * (isStable ? WEEKS_IF_STABLE : WEEKS_AHEAD) },
+    (_, day) => addDays(today, day - 2),
+  );
+  const intervals = rules.getOpenIntervals(
+    midnightOf(dates[0]),
+    midnightOf(addDays(dates.at(-1), 1)),
+  );
+  const days = dates.map((date) => ({
+    date,
+    weekday: weekdayOf(date),
+    json: JSON.stringify(rangesOn(intervals, date)),
+  }));
+
+  const usual = WEEKDAYS.map((_, weekday) =>
+    commonest(
+      days.filter((day) => day.weekday === weekday).map(({ json }) => json),
+    ),
+  );
+  const unusual = isStable
+    ? []
+    : days.filter(({ weekday, json }) => json !== usual[weekday]);
+  const week = usual.map((json) => JSON.parse(json));
+  const exceptions = Object.fromEntries(
+    unusual.map(({ date, json }) => [date, JSON.parse(json)]),
+  );
+  const fits =
+    [...week, ...Object.values(exceptions)].flat().length <= MAX_RANGES;
+  return {
+    openingHours: fits ? { week, exceptions } : null,
+    hoursDueOn: isStable ? null : addDays(today, RENEW_AFTER_DAYS),
+  };
+};
+
+// The library refuses a whole text that names holidays it has no calendar for.
+const withoutHolidays = (text, kinds) =>
+  text
+    .replace(
+      new RegExp(
+        `(?<=Mo|Tu|We|Th|Fr|Sa|Su|PH) ?, ?${kinds}\\b|\\b${kinds} ?, ?`,
+        "g",
+      ),
+      "",
+    )
+    .replace(new RegExp(`(^|[;,])\\s*${kinds}\\b[^;]*`, "g"), "")
+    .replace(/^[;\s]+/, "");
+
+const hoursOf = (place, today) => {
+  const { hoursText } = place;
+  for (const text of new Set([
+    hoursText,
+    withoutHolidays(hoursText, "SH"),
+    withoutHolidays(hoursText, "[PS]H"),
+  ])) {
+    try {
+      return expand(text, place, today);
+    } catch {
+      // The next reading may do.
+    }
+  }
+  return { openingHours: null, hoursDueOn: null };
+};
+
+/**
+ * Adds `openingHours` to facts that have OpenStreetMap's `hoursText`, and `hoursDueOn`, the day to
+ * do so again, if they vary by date. Text that can't be read leaves the hours unknown.
+ */
+export const withHours = (facts, instant) => {
+  if (!facts.hoursText) return facts;
+  const today = instant.toISOString().slice(0, 10);
+  return {
+    ...facts,
+    ...inTimeZone(facts.timeZone, () => hoursOf(facts, today)),
+  };
+};

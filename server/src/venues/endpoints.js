@@ -1,0 +1,49 @@
+import * as schemas from "@morselway/rules/venues/schemas";
+import * as z from "zod";
+import { findNearby } from "./nearby.js";
+import { countCuisines, countMatches, mapMatches } from "./overview.js";
+import { readVenue } from "./read.js";
+
+const search = (summary, querystring, answer) => ({
+  config: { access: "guest" },
+  schema: { summary, querystring, response: { 200: answer } },
+});
+
+export const venueEndpoints = (api, context) => {
+  api.get(
+    "/venues",
+    search("Venues near a point", schemas.nearbyQuery, schemas.venuePage),
+    ({ query }) => findNearby(context, query),
+  );
+
+  api.get(
+    "/venues/count",
+    search("How many venues match", schemas.filterQuery, schemas.venueCount),
+    ({ query }) => countMatches(context, query),
+  );
+
+  api.get(
+    "/venues/facets",
+    search("The cuisines in range", schemas.areaQuery, schemas.venueFacets),
+    ({ query }) => countCuisines(context, query),
+  );
+
+  api.get(
+    "/venues/map",
+    search("Every match, for the map", schemas.mapQuery, schemas.venueMap),
+    ({ query }) => mapMatches(context, query),
+  );
+
+  api.get(
+    "/venues/:id",
+    {
+      config: { access: "guest" },
+      schema: {
+        summary: "One venue, even if it has closed",
+        params: z.object({ id: schemas.venueId }),
+        response: { 200: schemas.venue },
+      },
+    },
+    ({ params }) => readVenue(context, params.id),
+  );
+};

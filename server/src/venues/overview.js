@@ -1,0 +1,66 @@
+import { EARTH_RADIUS_METERS, toRadians } from "@morselway/rules/geo";
+import { circleOf, isInside, isMatch, queryWith } from "./matchSql.js";
+
+const MAX_MAP_POINTS = 1000;
+const CELLS_PER_RADIUS = 8;
+const KM_PER_DEGREE = toRadians(EARTH_RADIUS_METERS) / 1000;
+
+export const countMatches = async ({ db, now }, query) => {
+  const [total] = await queryWith(
+    db,
+    (bind) => `select count(*) from venues where ${isMatch(query, now, bind)}`,
+  );
+  return total;
+};
+
+/** The cuisines in range, commonest first. */
+export const countCuisines = async ({ db, now }, area) => ({
+  cuisines: await queryWith(
+    db,
+    (bind) => `select id, sum(venues) as count
+      from (select cuisine, count(*) as venues from venues where ${isMatch(area, now, bind)} group by cuisine) as menus,
+        unnest(cuisine) as id
+      group by id order by count desc, id`,
+  ),
+});
+
+/** Every match as a point or, where there are too many, in clusters that a closer view takes apart. */
+export const mapMatches = async ({ db, now }, query) => {
+  const { viewLat = query.lat, viewLng = query.lng, viewKm } = query;
+  const inView = (bind) =>
+    [
+      isMatch(query, now, bind),
+      viewKm
+        ? isInside(
+            circleOf({ lat: viewLat, lng: viewLng, radiusKm: viewKm }, bind),
+          )
+        : "true",
+    ].join(" and ");
+
+  const keys = await queryWith(
+    db,
+    (bind) =>
+      `select key from venues where ${inView(bind)} limit ${MAX_MAP_POINTS + 1}`,
+  );
+  if (keys.length <= MAX_MAP_POINTS) {
+    const points = await db.rows(
+      "select id, name, lat, lng, kind from venues where key = any($1)",
+      [keys.map(({ key }) => key)],
+    );
+    return { points, clusters: [] };
+  }
+
+  const height =
+    Math.min(query.radiusKm, viewKm ?? Infinity) /
+    KM_PER_DEGREE /
+    CELLS_PER_RADIUS;
+  const width = height / Math.cos(toRadians(query.lat));
+  const clusters = await queryWith(
+    db,
+    (
+      bind,
+    ) => `select avg(lat) as lat, avg(lng) as lng, count(*) from venues where ${inView(bind)}
+      group by floor(lat / ${bind(height)}), floor(lng / ${bind(width)})`,
+  );
+  return { points: [], clusters };
+};

@@ -1,0 +1,8 @@
+export default {
+  "GET /venues": "everyone",
+  "GET /venues/count": "everyone",
+  "GET /venues/facets": "everyone",
+  "GET /venues/map": "everyone",
+  "GET /venues/:id": "everyone",
+  "GET /districts": "everyone",
+};
