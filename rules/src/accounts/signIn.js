@@ -11,7 +11,7 @@ export const signInPaths = {
   /** The page that a mailed link opens. */
   mailedLink: "/sign-in",
   /** The app's screen that takes the link from there. */
-  linkScreen: "/account/link",
+  screen: "/account/sign-in",
   /** Where Apple's and Google's sign-in comes back to the app. */
   providerReturn: "/account/return",
 };

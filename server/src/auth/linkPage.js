@@ -4,7 +4,7 @@ import { html } from "../http/markup.js";
 import { sendPage } from "../sharing/page.js";
 
 const waysIn = (mailed) => {
-  const path = `${signInPaths.linkScreen}?${new URLSearchParams(mailed)}`;
+  const path = `${signInPaths.screen}?${new URLSearchParams(mailed)}`;
   return html`
     <a class="button" href="${APP_SCHEME}:/${path}">Open the app</a>
     <a class="button secondary" href="${path}">Continue in this browser</a>

@@ -41,7 +41,7 @@ test("the mail arrives by SMTP, as text and HTML, and its link signs in", async 
   assert.ok(html.includes(code) && html.includes(link));
   assert.match(
     (await server.http.inject(url)).body,
-    /href="morselway:\/\/account\/link\?email=/,
+    /href="morselway:\/\/account\/sign-in\?email=/,
   );
 
   const proof = Object.fromEntries(new URL(url).searchParams);
