@@ -6,6 +6,7 @@ import { broaderThan, withNarrower } from "./wishes/dishes.js";
 const MAX_CANDIDATES = 30;
 const MAX_NAME_SEARCHES = 4;
 const MAX_NAMESAKES = 5;
+const MAX_PAGES = 10;
 
 /** The filters that a question and the preferences call for, the weightiest first. */
 const filtersFor = (wishes, preferences) => {
@@ -30,6 +31,18 @@ const filtersFor = (wishes, preferences) => {
       ),
     ],
   ].filter(([, value]) => value === true || value.length > 0);
+};
+
+/** A page of venues, reading on past those that the diner ruled out. */
+const findWanted = async (context, wishes, query) => {
+  const wanted = [];
+  let cursor;
+  for (let page = 0; page < MAX_PAGES && cursor !== null && wanted.length < MAX_CANDIDATES; page += 1) {
+    const { venues, next } = await findNearby(context, { ...query, matchAll: true, limit: MAX_CANDIDATES, cursor });
+    wanted.push(...venues.filter((venue) => !isUnwanted(venue, wishes)));
+    cursor = next;
+  }
+  return wanted;
 };
 
 /** Adds one filter at a time, passing over any that would leave nothing, and keeps all it sees. */
@@ -65,17 +78,8 @@ export const chooseCandidates = async (
   context,
   { wishes, preferences, position },
 ) => {
-  const search = async (filter) => {
-    const { venues } = await findNearby(context, {
-      ...position,
-      radiusKm: preferences.radiusKm,
-      prefer: preferences.tags,
-      matchAll: true,
-      limit: MAX_CANDIDATES,
-      ...filter,
-    });
-    return venues.filter((venue) => !isUnwanted(venue, wishes));
-  };
+  const area = { ...position, radiusKm: preferences.radiusKm, prefer: preferences.tags };
+  const search = (filter) => findWanted(context, wishes, { ...area, ...filter });
   const [filtered, namedForDish, namesakes] = await Promise.all([
     narrowDown(search, filtersFor(wishes, preferences)),
     searchNames(search, wishes.dishes),

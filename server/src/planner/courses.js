@@ -8,6 +8,7 @@ const course = (label, kinds, [from, to], stayMinutes) => ({
   from: from * HOUR,
   to: to * HOUR,
   stayMinutes,
+  longestWait: 2 * HOUR,
   isMeal: kinds.includes("restaurant"),
   servesFood: kinds !== DRINKS,
 });
@@ -19,7 +20,7 @@ const drinks = course("Drinks", DRINKS, [19, 24], 75);
 const COURSES = {
   day_to_night: [
     course("Breakfast", ["cafe"], [8, 10.5], 75),
-    course("Morning coffee", ["cafe"], [10, 11], 60),
+    course("Morning coffee", ["cafe"], [10, 11.5], 60),
     course("Lunch", ["restaurant"], [11.5, 14], 90),
     course("Something sweet", ["ice_cream", "cafe"], [13, 14.5], 45),
     course("Coffee", ["cafe"], [14.5, 17.5], 60),
@@ -31,7 +32,7 @@ const COURSES = {
     course("Starter", ["restaurant"], [12, 20], 45),
     course("Main course", ["restaurant"], [12, 21], 75),
     course("Dessert", ["cafe", "ice_cream"], [12, 20.5], 40),
-    { ...course("Digestif", DRINKS, [16, 24], 45), notWorthWaiting: true },
+    { ...course("Digestif", DRINKS, [16, 24], 45), longestWait: 0 },
   ],
   cafe_crawl: [
     course("First cup", ["cafe"], [8, 17], 40),
@@ -51,7 +52,8 @@ export const layOutCourses = (theme, startMinutes, lacking = []) => {
   let clock = startMinutes;
   for (const next of COURSES[theme]) {
     const wait = Math.max(next.from - clock, 0);
-    if (lacking.includes(next.label) || clock > next.to || (wait > 0 && next.notWorthWaiting)) continue;
+    const isTooFarOff = laid.length > 0 && wait > next.longestWait;
+    if (lacking.includes(next.label) || clock > next.to || isTooFarOff) continue;
     if (laid.length > 0) laid.at(-1).stayMinutes += wait;
     laid.push({ ...next, minutes: clock + wait });
     clock += wait + next.stayMinutes;

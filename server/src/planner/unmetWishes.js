@@ -7,17 +7,17 @@ const coursesOf = (stops) => list(stops.map(({ course }) => course.label.toLower
 const namesOf = (stops) => list(stops.map(({ venue }) => venue.name));
 
 const EXPLANATIONS = {
-  diet: (stops, preferences) => `No ${dietOf(preferences)} place fits ${coursesOf(stops)}. Check the menu at ${namesOf(stops)}.`,
-  hours: (stops) => `We don't know the hours of ${namesOf(stops)}, and nothing else that fits is known to be open.`,
-  budget: (stops) => `Nothing within your budget fits ${coursesOf(stops)}, so expect to pay more at ${namesOf(stops)}.`,
-  cuisine: (stops) => `No place with your favourite cuisines fits ${coursesOf(stops)}.`,
+  diet: (no, stops, preferences) => `${no} ${dietOf(preferences)} place fits ${coursesOf(stops)}. Check the menu at ${namesOf(stops)}.`,
+  hours: (no, stops) => `${no} place that fits ${coursesOf(stops)} is known to be open. Check the hours of ${namesOf(stops)}.`,
+  budget: (no, stops) => `${no} place within your budget fits ${coursesOf(stops)}. Expect to pay more at ${namesOf(stops)}.`,
+  cuisine: (no, stops) => `${no} place with your favourite cuisines fits ${coursesOf(stops)}.`,
 };
 
 /** A sentence for each wish that a plan falls short of. `lacking` are the labels of courses left out. */
-export const describeUnmet = (preferences, { stops, lacking, isRepeat }) => {
+export const describeUnmet = (preferences, { stops, lacking, gaveWay, isRepeat }) => {
   const misses = Object.entries(EXPLANATIONS).flatMap(([wish, explain]) => {
     const missing = stops.filter((stop) => stop.misses.includes(wish));
-    return missing.length > 0 ? explain(missing, preferences) : [];
+    return missing.length > 0 ? explain(gaveWay ? "No other" : "No", missing, preferences) : [];
   });
   const settings = settingsOf(preferences).flatMap((tag) => {
     const without = stops.filter(({ venue }) => !venue.tags.includes(tag));

@@ -87,7 +87,7 @@ export const PHRASES = [
 
   // These hold a word from above, and mean something else.
   [
-    "dont_know dont_mind dont_care cant_decide cant_wait not_sure no_idea why_not not_far open_on open_at open_late open_tonight open_tomorrow",
+    "dont_know dont_mind dont_care cant_decide cant_wait not_sure no_idea why_not not_far open_on open_at open_late open_tonight open_tomorrow i_fancy we_fancy fancy_a fancy_some",
     {},
   ],
 ];
