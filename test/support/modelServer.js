@@ -8,7 +8,11 @@ export const completion = (content, finishReason = "stop") => ({
     choices: [
       {
         finish_reason: finishReason,
-        message: { role: "assistant", content: typeof content === "string" ? content : JSON.stringify(content) },
+        message: {
+          role: "assistant",
+          content:
+            typeof content === "string" ? content : JSON.stringify(content),
+        },
       },
     ],
   }),
@@ -20,15 +24,29 @@ export const startModelServer = async () => {
   let script;
   const http = createServer(async (request, response) => {
     const sent = await json(request);
-    requests.push({ method: request.method, url: request.url, headers: request.headers, body: sent });
-    const { status = 200, body = "", hang } = await script(JSON.parse(sent.messages.at(-1).content));
-    response.writeHead(status, { "content-type": "application/json" }).write(body);
+    requests.push({
+      method: request.method,
+      url: request.url,
+      headers: request.headers,
+      body: sent,
+    });
+    const {
+      status = 200,
+      body = "",
+      hang,
+    } = await script(JSON.parse(sent.messages.at(-1).content));
+    response
+      .writeHead(status, { "content-type": "application/json" })
+      .write(body);
     if (!hang) response.end();
   });
   await once(http.listen(0, "127.0.0.1"), "listening");
 
   return {
-    settings: { MODEL_URL: `http://127.0.0.1:${http.address().port}`, MODEL_NAME: "small-model" },
+    settings: {
+      MODEL_URL: `http://127.0.0.1:${http.address().port}`,
+      MODEL_NAME: "small-model",
+    },
     requests,
     answerWith: (next) => (script = next),
     close: () => http.close().closeAllConnections(),

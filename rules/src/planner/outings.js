@@ -15,5 +15,8 @@ export const OUTINGS = {
 /** An outing's start times, "HH:MM", every half hour. */
 export const startTimesFor = (theme) => {
   const { from, to } = OUTINGS[theme];
-  return Array.from({ length: ((to - from) * 60) / STEP_MINUTES + 1 }, (_, step) => formatMinutes(from * 60 + step * STEP_MINUTES));
+  return Array.from(
+    { length: ((to - from) * 60) / STEP_MINUTES + 1 },
+    (_, step) => formatMinutes(from * 60 + step * STEP_MINUTES),
+  );
 };

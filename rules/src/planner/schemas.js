@@ -7,7 +7,9 @@ import { OUTINGS, startTimesFor } from "./outings.js";
 
 export const REMEMBERED_PLANS = 8;
 
-const theme = z.enum(Object.keys(OUTINGS), { error: "Choose a kind of outing." });
+const theme = z.enum(Object.keys(OUTINGS), {
+  error: "Choose a kind of outing.",
+});
 
 export const planInput = position
   .extend({
@@ -17,13 +19,20 @@ export const planInput = position
     startTime,
     mode: travelMode,
     // The venue ids of plans already seen, for "Another plan".
-    earlierPlans: z.array(z.array(venueId).max(12)).max(REMEMBERED_PLANS).default([]),
+    earlierPlans: z
+      .array(z.array(venueId).max(12))
+      .max(REMEMBERED_PLANS)
+      .default([]),
   })
   .superRefine((input, context) => {
     const times = startTimesFor(input.theme);
     const [first, last] = [times[0], times[times.length - 1]];
     if (input.startTime >= first && input.startTime <= last) return;
-    context.addIssue({ code: "custom", path: ["startTime"], message: `“${THEMES[input.theme]}” starts between ${first} and ${last}.` });
+    context.addIssue({
+      code: "custom",
+      path: ["startTime"],
+      message: `“${THEMES[input.theme]}” starts between ${first} and ${last}.`,
+    });
   });
 
 export const plan = z.object({
@@ -32,7 +41,15 @@ export const plan = z.object({
   district: z.string().nullable(),
   mode: travelMode,
   startTime,
-  stops: z.array(z.object({ venueId, venue, course: z.string(), arrivesAt: z.iso.datetime(), stayMinutes: z.int() })),
+  stops: z.array(
+    z.object({
+      venueId,
+      venue,
+      course: z.string(),
+      arrivesAt: z.iso.datetime(),
+      stayMinutes: z.int(),
+    }),
+  ),
   legs: z.array(leg),
   unmet: z.array(z.string()),
 });

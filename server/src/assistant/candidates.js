@@ -1,5 +1,5 @@
-import { distinct, withinBudget } from "./choosing.js";
 import { findNearby } from "../venues/nearby.js";
+import { distinct, withinBudget } from "./choosing.js";
 import { appeal, isNamed, isUnwanted, MEAL_KINDS, wishFit } from "./fit.js";
 import { broaderThan, withNarrower } from "./wishes/dishes.js";
 
@@ -23,13 +23,7 @@ const filtersFor = (wishes, preferences) => {
     ["budget", budget],
     ["kinds", unless(kinds, cues.includes("meal") && MEAL_KINDS)],
     ["cuisine", unless(cuisines, preferences.cuisines)],
-    [
-      "budget",
-      unless(
-        budget,
-        withinBudget(preferences.budget),
-      ),
-    ],
+    ["budget", unless(budget, withinBudget(preferences.budget))],
   ].filter(([, value]) => value === true || value.length > 0);
 };
 
@@ -37,8 +31,17 @@ const filtersFor = (wishes, preferences) => {
 const findWanted = async (context, wishes, query) => {
   const wanted = [];
   let cursor;
-  for (let page = 0; page < MAX_PAGES && cursor !== null && wanted.length < MAX_CANDIDATES; page += 1) {
-    const { venues, next } = await findNearby(context, { ...query, matchAll: true, limit: MAX_CANDIDATES, cursor });
+  for (
+    let page = 0;
+    page < MAX_PAGES && cursor !== null && wanted.length < MAX_CANDIDATES;
+    page += 1
+  ) {
+    const { venues, next } = await findNearby(context, {
+      ...query,
+      matchAll: true,
+      limit: MAX_CANDIDATES,
+      cursor,
+    });
     wanted.push(...venues.filter((venue) => !isUnwanted(venue, wishes)));
     cursor = next;
   }
@@ -78,8 +81,13 @@ export const chooseCandidates = async (
   context,
   { wishes, preferences, position },
 ) => {
-  const area = { ...position, radiusKm: preferences.radiusKm, prefer: preferences.tags };
-  const search = (filter) => findWanted(context, wishes, { ...area, ...filter });
+  const area = {
+    ...position,
+    radiusKm: preferences.radiusKm,
+    prefer: preferences.tags,
+  };
+  const search = (filter) =>
+    findWanted(context, wishes, { ...area, ...filter });
   const [filtered, namedForDish, namesakes] = await Promise.all([
     narrowDown(search, filtersFor(wishes, preferences)),
     searchNames(search, wishes.dishes),

@@ -26,6 +26,9 @@ export const merit = ({
 };
 
 /** The price levels that a default budget allows; none if there is no budget. */
-export const withinBudget = (budget) => PRICE_LEVELS.filter((level) => level <= budget);
+export const withinBudget = (budget) =>
+  PRICE_LEVELS.filter((level) => level <= budget);
 
-export const distinct = (venues) => [...new Map(venues.map((venue) => [venue.id, venue])).values()];
+export const distinct = (venues) => [
+  ...new Map(venues.map((venue) => [venue.id, venue])).values(),
+];

@@ -51,7 +51,8 @@ export const saveExchange = async (
       "select from users where id = $1 for no key update",
       [userId],
     );
-    if (!exists) throw new Refusal(401, "sign_in_needed", "Sign in to do that.");
+    if (!exists)
+      throw new Refusal(401, "sign_in_needed", "Sign in to do that.");
     const saved = await tx.rows(
       `insert into chat_messages (user_id, at, role, text, venue_ids, reasons, wishes)
        values ($1, $2, 'user', $3, default, default, null), ($1, $2, 'assistant', $4, $5, $6, $7)

@@ -15,21 +15,38 @@ const byCost = (one, other) => one.cost - other.cost;
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 const visitsOnTime = (wish, course) => {
-  const arrivesAt = toInstant(wish.localClock, { date: wish.date, minutes: course.minutes });
-  return course.options.flatMap((venue) => weighVisit(wish, course, { venue, arrivesAt }) ?? []);
+  const arrivesAt = toInstant(wish.localClock, {
+    date: wish.date,
+    minutes: course.minutes,
+  });
+  return course.options.flatMap(
+    (venue) => weighVisit(wish, course, { venue, arrivesAt }) ?? [],
+  );
 };
 
 /** The first stops with the best choice for every later course around them, as the crow flies. */
 const promisingStarts = (wish, courses) => {
   const [first, ...later] = courses.map((course) => visitsOnTime(wish, course));
-  const cheapestNear = (venue, visits) => Math.min(...visits.map((visit) => visit.cost + distanceMeters(venue, visit.venue)));
+  const cheapestNear = (venue, visits) =>
+    Math.min(
+      ...visits.map((visit) => visit.cost + distanceMeters(venue, visit.venue)),
+    );
   return first
-    .map((start) => ({ ...start, cost: start.cost + APPROACH_SHARE * start.venue.distanceMeters }))
+    .map((start) => ({
+      ...start,
+      cost: start.cost + APPROACH_SHARE * start.venue.distanceMeters,
+    }))
     .sort(byCost)
     .slice(0, STARTS_WEIGHED)
     .map((start) => ({
       start,
-      cost: start.cost + sum(later.filter((visits) => visits.length > 0).map((visits) => cheapestNear(start.venue, visits))),
+      cost:
+        start.cost +
+        sum(
+          later
+            .filter((visits) => visits.length > 0)
+            .map((visits) => cheapestNear(start.venue, visits)),
+        ),
     }))
     .sort(byCost)
     .slice(0, STARTS_TRIED)
@@ -43,16 +60,29 @@ const nextStop = async ({ streets }, wish, course, stops) => {
     venues
       .flatMap((venue, index) => {
         const leg = legs[index];
-        const visit = weighVisit(wish, course, { venue, stops, arrivesAt: minutesAfter(leavesAt, travelMinutes(leg.seconds)) });
+        const visit = weighVisit(wish, course, {
+          venue,
+          stops,
+          arrivesAt: minutesAfter(leavesAt, travelMinutes(leg.seconds)),
+        });
         return visit ? { ...visit, leg, cost: visit.cost + leg.meters } : [];
       })
       .sort(byCost);
-  const best = (count, visits) => visits.slice(0, count).map(({ venue }) => venue);
+  const best = (count, visits) =>
+    visits.slice(0, count).map(({ venue }) => venue);
 
-  const near = best(MEASURED_BY_STREET, rank(course.options, course.options.map((venue) => estimateLeg(from, venue, wish.mode))));
+  const near = best(
+    MEASURED_BY_STREET,
+    rank(
+      course.options,
+      course.options.map((venue) => estimateLeg(from, venue, wish.mode)),
+    ),
+  );
   const [travel] = await streets.matrix([from], near, wish.mode);
   const finalists = best(FINALISTS, rank(near, travel));
-  const legs = await Promise.all(finalists.map((venue) => streets.legs([from, venue], wish.mode)));
+  const legs = await Promise.all(
+    finalists.map((venue) => streets.legs([from, venue], wish.mode)),
+  );
   return rank(finalists, legs.flat())[0];
 };
 
@@ -68,7 +98,15 @@ const continueFrom = async (context, wish, courses, start) => {
 
 /** A stop for each course in turn, from its `options`. It ends early at a course that nothing fits. */
 export const chooseStops = async (context, wish, courses) => {
-  const plans = await Promise.all(promisingStarts(wish, courses).map((start) => continueFrom(context, wish, courses, start)));
+  const plans = await Promise.all(
+    promisingStarts(wish, courses).map((start) =>
+      continueFrom(context, wish, courses, start),
+    ),
+  );
   const costOf = (stops) => sum(stops.map(({ cost }) => cost));
-  return plans.sort((one, other) => other.length - one.length || costOf(one) - costOf(other))[0] ?? [];
+  return (
+    plans.sort(
+      (one, other) => other.length - one.length || costOf(one) - costOf(other),
+    )[0] ?? []
+  );
 };

@@ -17,7 +17,7 @@ const aperitif = course("Aperitif", DRINKS, [16, 19.5], 60);
 const dinner = course("Dinner", ["restaurant"], [18, 21.5], 90);
 const drinks = course("Drinks", DRINKS, [19, 24], 75);
 
-const COURSES = {
+export const COURSES = {
   day_to_night: [
     course("Breakfast", ["cafe"], [8, 10.5], 75),
     course("Morning coffee", ["cafe"], [10, 11.5], 60),
@@ -40,7 +40,12 @@ const COURSES = {
     course("Second cup", ["cafe"], [8, 18], 40),
     course("Last cup", ["cafe"], [8, 18], 40),
   ],
-  evening_out: [aperitif, dinner, drinks, course("Nightcap", DRINKS, [21, 25], 45)],
+  evening_out: [
+    aperitif,
+    dinner,
+    drinks,
+    course("Nightcap", DRINKS, [21, 25], 45),
+  ],
 };
 
 /**
@@ -53,7 +58,8 @@ export const layOutCourses = (theme, startMinutes, lacking = []) => {
   for (const next of COURSES[theme]) {
     const wait = Math.max(next.from - clock, 0);
     const isTooFarOff = laid.length > 0 && wait > next.longestWait;
-    if (lacking.includes(next.label) || clock > next.to || isTooFarOff) continue;
+    if (lacking.includes(next.label) || clock > next.to || isTooFarOff)
+      continue;
     if (laid.length > 0) laid.at(-1).stayMinutes += wait;
     laid.push({ ...next, minutes: clock + wait });
     clock += wait + next.stayMinutes;

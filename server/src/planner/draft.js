@@ -5,12 +5,18 @@ import { describeUnmet } from "./unmetWishes.js";
 const LONGEST_DISTRICT_IN_TITLE = 40;
 
 /** Chosen stops as a draft for the Route Editor. */
-export const toDraft = ({ theme, mode, preferences, district: chosen }, filled) => {
+export const toDraft = (
+  { theme, mode, preferences, district: chosen },
+  filled,
+) => {
   const { stops } = filled;
   const [first] = stops;
   const district = chosen || (first.venue.district ?? first.venue.city);
   return {
-    title: district?.length <= LONGEST_DISTRICT_IN_TITLE ? `${THEMES[theme]} in ${district}` : THEMES[theme],
+    title:
+      district?.length <= LONGEST_DISTRICT_IN_TITLE
+        ? `${THEMES[theme]} in ${district}`
+        : THEMES[theme],
     theme,
     district,
     mode,

@@ -15,11 +15,16 @@ export default {
       "/plans",
       {
         config: { access: "diner" },
-        schema: { summary: "Draft a route for an outing. Nothing is stored", body: planInput, response: { 200: plan } },
+        schema: {
+          summary: "Draft a route for an outing. Nothing is stored",
+          body: planInput,
+          response: { 200: plan },
+        },
       },
       async ({ user, body }) => {
         await spend(context, PLANS_AN_HOUR, user.id);
         return planDay(context, user.id, body);
       },
-    );},
+    );
+  },
 };

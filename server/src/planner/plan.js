@@ -14,16 +14,27 @@ const checkDay = (date, now) => {
   const daysAhead = (Date.parse(date) - now) / DAY_MS;
   // The slack is for time zones.
   if (daysAhead > -2 && daysAhead < PLAN_DAYS_AHEAD + 1) return;
-  throw new Refusal(400, "invalid_request", `Choose a day within the next ${PLAN_DAYS_AHEAD} days.`);
+  throw new Refusal(
+    400,
+    "invalid_request",
+    `Choose a day within the next ${PLAN_DAYS_AHEAD} days.`,
+  );
 };
 
 /** Leaves out one course after another, until each one left has a stop. */
 const fillCourses = async (context, wish, lacking = []) => {
   const [hours, minutes] = wish.startTime.split(":").map(Number);
   const courses = [];
-  for (const course of layOutCourses(wish.theme, hours * 60 + minutes, lacking)) {
+  for (const course of layOutCourses(
+    wish.theme,
+    hours * 60 + minutes,
+    lacking,
+  )) {
     const options = await findOptions(context, wish, course);
-    courses.push({ ...course, options: options.filter(({ id }) => id !== wish.withoutId) });
+    courses.push({
+      ...course,
+      options: options.filter(({ id }) => id !== wish.withoutId),
+    });
   }
   if (courses.length < FEWEST_STOPS) return null;
 
@@ -32,7 +43,10 @@ const fillCourses = async (context, wish, lacking = []) => {
   return fillCourses(context, wish, [...lacking, courses[stops.length].label]);
 };
 
-const wasSeen = ({ earlierPlans }, { stops }) => earlierPlans.some((ids) => stops.every(({ venue }) => ids.includes(venue.id)));
+const wasSeen = ({ earlierPlans }, { stops }) =>
+  earlierPlans.some((ids) =>
+    stops.every(({ venue }) => ids.includes(venue.id)),
+  );
 
 /** When preferences force the same stops again, one of them has to give way. */
 const makeNew = async (context, wish, best) => {
@@ -48,12 +62,20 @@ export const planDay = async (context, userId, { lat, lng, ...input }) => {
   const preferences = await readPreferences(context.db, userId);
   const area = { lat, lng, radiusKm: preferences.radiusKm };
   // The nearest venue tells the time for the whole area.
-  const [localClock] = (await findNearby(context, { ...area, limit: 1 })).venues;
+  const [localClock] = (await findNearby(context, { ...area, limit: 1 }))
+    .venues;
   const wish = { ...input, area, preferences, localClock };
 
   const best = localClock && (await fillCourses(context, wish));
   if (!best) {
-    throw new Refusal(422, "no_plan", `Too few places within ${area.radiusKm} km are open for that outing. Try another time, outing or district.`);
+    throw new Refusal(
+      422,
+      "no_plan",
+      `Too few places within ${area.radiusKm} km are open for that outing. Try another time, outing or district.`,
+    );
   }
-  return toDraft(wish, wasSeen(wish, best) ? await makeNew(context, wish, best) : best);
+  return toDraft(
+    wish,
+    wasSeen(wish, best) ? await makeNew(context, wish, best) : best,
+  );
 };

@@ -6,12 +6,24 @@ import { startTestServer } from "../../../test/support/server.js";
 import { addVenue, CENTRE, metersNorth } from "../../../test/support/venues.js";
 
 const FAR = {
-  veganSushi: { name: "Midori", cuisine: ["sushi"], tags: ["vegan"], priceLevel: 3 },
+  veganSushi: {
+    name: "Midori",
+    cuisine: ["sushi"],
+    tags: ["vegan"],
+    priceLevel: 3,
+  },
   dearSushi: { name: "Omakase", cuisine: ["sushi"], priceLevel: 4 },
   cheapSushi: { name: "Roll Up", cuisine: ["sushi"], priceLevel: 1 },
   unlabelled: { name: "Ramen-Ya" },
-  terrace: { name: "Belvedere", tags: ["view"], atmosphere: ["outdoor_seating"] },
-  allHours: { name: "Owl", openingHours: weeklyHours([{ day: 0, from: 0, to: 7 * 1440 }]) },
+  terrace: {
+    name: "Belvedere",
+    tags: ["view"],
+    atmosphere: ["outdoor_seating"],
+  },
+  allHours: {
+    name: "Owl",
+    openingHours: weeklyHours([{ day: 0, from: 0, to: 7 * 1440 }]),
+  },
   thai: { name: "Lina’s Kitchen", cuisine: ["thai"] },
   acclaimed: { name: "Aurum", externalRating: 4.9, externalRatingCount: 800 },
 };
@@ -25,19 +37,33 @@ before(async () => {
   };
   server = await startTestServer({ services: { model: { suggest } } });
   for (let index = 0; index < 199; index += 1) {
-    await addVenue(server, { id: `pizza${index}`, name: `Forno ${index}`, cuisine: ["pizza"], priceLevel: 1, tags: index % 2 ? ["vegan"] : [], ...metersNorth(index * 5) });
+    await addVenue(server, {
+      id: `pizza${index}`,
+      name: `Forno ${index}`,
+      cuisine: ["pizza"],
+      priceLevel: 1,
+      tags: index % 2 ? ["vegan"] : [],
+      ...metersNorth(index * 5),
+    });
   }
   for (const [index, [id, facts]] of Object.entries(FAR).entries()) {
     await addVenue(server, { id, ...facts, ...metersNorth(1200 + index) });
   }
-  await addVenue(server, { id: "outOfRange", ...FAR.veganSushi, ...metersNorth(2500) });
+  await addVenue(server, {
+    id: "outOfRange",
+    ...FAR.veganSushi,
+    ...metersNorth(2500),
+  });
 });
 after(() => server.close());
 
 const offeredFor = async (questions, diner) => {
   const client = diner ?? (await server.signIn());
   for (const text of [questions].flat()) {
-    assert.equal((await client.post("/assistant/questions", { text, ...CENTRE })).status, 200);
+    assert.equal(
+      (await client.post("/assistant/questions", { text, ...CENTRE })).status,
+      200,
+    );
   }
   return offered;
 };
@@ -55,7 +81,10 @@ const BEST_FIT = {
 for (const [question, id] of Object.entries(BEST_FIT)) {
   test(`"${question}" reaches past the 199 nearest venues`, async () => {
     const ids = await offeredFor(question);
-    assert.deepEqual([ids[0], ids.length, ids.includes("outOfRange")], [id, 30, false]);
+    assert.deepEqual(
+      [ids[0], ids.length, ids.includes("outOfRange")],
+      [id, 30, false],
+    );
   });
 }
 
@@ -66,7 +95,10 @@ test("what the diner rules out is never offered, however much of it is near", as
 
 test("a follow-up keeps the earlier wishes, until the chat is cleared or goes stale", async () => {
   const diner = await server.signIn();
-  assert.deepEqual(await offeredFor(["Fancy some sushi?", "something cheaper"], diner), ["cheapSushi"]);
+  assert.deepEqual(
+    await offeredFor(["Fancy some sushi?", "something cheaper"], diner),
+    ["cheapSushi"],
+  );
 
   await diner.delete("/assistant/messages");
   assert.equal((await offeredFor("something cheaper", diner))[0], "pizza0");
@@ -77,7 +109,10 @@ test("a follow-up keeps the earlier wishes, until the chat is cleared or goes st
 });
 
 test("asking for others leaves out what was suggested", async () => {
-  assert.equal((await offeredFor(["pizza", "anything else?", "any others?"]))[0], "pizza8");
+  assert.equal(
+    (await offeredFor(["pizza", "anything else?", "any others?"]))[0],
+    "pizza8",
+  );
 });
 
 test("preferences steer an open question, and never overrule a plain one", async () => {
@@ -85,5 +120,8 @@ test("preferences steer an open question, and never overrule a plain one", async
   await diner.put("/preferences", { cuisines: ["thai"] });
   assert.equal((await offeredFor("Surprise me", diner))[0], "thai");
   await diner.put("/preferences", { tags: ["vegan"], cuisines: ["thai"] });
-  assert.deepEqual((await offeredFor("pizza", diner)).slice(0, 2), ["pizza1", "pizza3"]);
+  assert.deepEqual((await offeredFor("pizza", diner)).slice(0, 2), [
+    "pizza1",
+    "pizza3",
+  ]);
 });

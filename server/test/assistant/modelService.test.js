@@ -1,42 +1,74 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { completion, startModelServer } from "../../../test/support/modelServer.js";
-import { startTestServer, TEST_SETTINGS } from "../../../test/support/server.js";
+import {
+  completion,
+  startModelServer,
+} from "../../../test/support/modelServer.js";
+import {
+  startTestServer,
+  TEST_SETTINGS,
+} from "../../../test/support/server.js";
 import { addVenue } from "../../../test/support/venues.js";
 import { openServices } from "../../src/services.js";
 import { readSettings } from "../../src/settings.js";
 
 const EXACT = { lat: 50.775312, lng: 6.083887 };
-const GOOD = { text: "Try this.", suggestions: [{ id: "casa", reason: "Vegan tacos." }] };
+const GOOD = {
+  text: "Try this.",
+  suggestions: [{ id: "casa", reason: "Vegan tacos." }],
+};
 
 let model;
 let server;
 before(async () => {
   model = await startModelServer();
-  server = await startTestServer({ settings: { ...model.settings, MODEL_KEY: "the-key" } });
-  await addVenue(server, { id: "casa", lat: 50.776, lng: 6.084, cuisine: ["mexican"], onlyDiet: "vegan", priceLevel: 2, taxNumber: "DE123456789" });
+  server = await startTestServer({
+    settings: { ...model.settings, MODEL_KEY: "the-key" },
+  });
+  await addVenue(server, {
+    id: "casa",
+    lat: 50.776,
+    lng: 6.084,
+    cuisine: ["mexican"],
+    onlyDiet: "vegan",
+    priceLevel: 2,
+    taxNumber: "DE123456789",
+  });
 });
 after(async () => {
   model.close();
   await server.close();
 });
 
-const ask = (diner, text = "Tacos?") => diner.post("/assistant/questions", { text, ...EXACT });
+const ask = (diner, text = "Tacos?") =>
+  diner.post("/assistant/questions", { text, ...EXACT });
 
 test("the model gets the question, preferences, a rounded position and the candidates, and nothing else", async () => {
   const diner = await server.signIn();
-  await diner.put("/preferences", { tags: ["vegan"], cuisines: ["thai"], budget: 2 });
+  await diner.put("/preferences", {
+    tags: ["vegan"],
+    cuisines: ["thai"],
+    budget: 2,
+  });
   model.answerWith(() => completion(GOOD));
   await ask(diner, "An earlier question");
   await ask(diner);
 
   const [earlier, { method, url, headers, body }] = model.requests.slice(-2);
   const [instructions, { content }] = body.messages;
-  const closed = (properties) => ({ type: "object", properties, required: Object.keys(properties), additionalProperties: false });
+  const closed = (properties) => ({
+    type: "object",
+    properties,
+    required: Object.keys(properties),
+    additionalProperties: false,
+  });
   assert.equal(`${method} ${url}`, "POST /v1/chat/completions");
   assert.equal(headers.authorization, "Bearer the-key");
   assert.deepEqual(
-    Object.keys(headers).filter((name) => !/^(accept|connection|content-|host|sec-fetch|user-agent)/.test(name)),
+    Object.keys(headers).filter(
+      (name) =>
+        !/^(accept|connection|content-|host|sec-fetch|user-agent)/.test(name),
+    ),
     ["authorization"],
   );
   assert.deepEqual(body, {
@@ -52,7 +84,14 @@ test("the model gets the question, preferences, a rounded position and the candi
         name: "reply",
         schema: closed({
           text: { type: "string" },
-          suggestions: { type: "array", maxItems: 5, items: closed({ id: { type: "string", enum: ["casa"] }, reason: { type: "string" } }) },
+          suggestions: {
+            type: "array",
+            maxItems: 5,
+            items: closed({
+              id: { type: "string", enum: ["casa"] },
+              reason: { type: "string" },
+            }),
+          },
         }),
       },
     },
@@ -63,7 +102,16 @@ test("the model gets the question, preferences, a rounded position and the candi
     preferences: { tags: ["vegan"], cuisines: ["thai"], budget: 2 },
     position: { lat: 50.775, lng: 6.084 },
     candidates: [
-      { id: "casa", name: "Casa Verde", kind: "Restaurant", cuisine: "Mexican", features: "Fully vegetarian, Fully vegan", priceLevel: 2, hours: "Hours unknown", meters: 111 },
+      {
+        id: "casa",
+        name: "Casa Verde",
+        kind: "Restaurant",
+        cuisine: "Mexican",
+        features: "Fully vegetarian, Fully vegan",
+        priceLevel: 2,
+        hours: "Hours unknown",
+        meters: 111,
+      },
     ],
   });
 });
@@ -74,17 +122,30 @@ test("an id outside the candidates goes, with its reason and any praise for it",
   model.answerWith(() =>
     completion({
       text: "Ghost Kitchen is the best.",
-      suggestions: [{ id: "ghost", reason: "Ghost stew." }, { id: "far", reason: "Far off." }, ...GOOD.suggestions, { id: "casa", reason: "Again." }],
+      suggestions: [
+        { id: "ghost", reason: "Ghost stew." },
+        { id: "far", reason: "Far off." },
+        ...GOOD.suggestions,
+        { id: "casa", reason: "Again." },
+      ],
     }),
   );
   const { body } = await ask(diner);
-  assert.deepEqual(body.venues.map(({ id, reason }) => ({ id, reason })), GOOD.suggestions);
-  assert.doesNotMatch(JSON.stringify((await diner.get("/assistant/messages")).body), /ghost|far\b/i);
+  assert.deepEqual(
+    body.venues.map(({ id, reason }) => ({ id, reason })),
+    GOOD.suggestions,
+  );
+  assert.doesNotMatch(
+    JSON.stringify((await diner.get("/assistant/messages")).body),
+    /ghost|far\b/i,
+  );
 });
 
 test("thinking, code fences and control characters are taken off a reply", async () => {
   const reply = JSON.stringify({ ...GOOD, text: "Try\u0000 this." });
-  model.answerWith(() => completion(`<think>{"hm": 1}</think>\n\`\`\`json\n${reply}\n\`\`\``));
+  model.answerWith(() =>
+    completion(`<think>{"hm": 1}</think>\n\`\`\`json\n${reply}\n\`\`\``),
+  );
   const { body } = await ask(await server.signIn());
   assert.deepEqual([body.text, body.venueIds], ["Try this.", ["casa"]]);
 });
@@ -95,7 +156,10 @@ const FAILURES = {
   "JSON of another shape": completion({ suggestions: "casa" }),
   "an answer without choices": { body: '{"choices":[]}' },
   "a web page": { body: "<html>" },
-  "a model that is still loading": { status: 503, body: '{"error":{"code":503,"message":"Loading model"}}' },
+  "a model that is still loading": {
+    status: 503,
+    body: '{"error":{"code":503,"message":"Loading model"}}',
+  },
   "a refused key": { status: 401, body: "{}" },
 };
 
@@ -106,13 +170,20 @@ for (const [name, answer] of Object.entries(FAILURES)) {
     const { status, body } = await ask(diner);
     assert.equal(status, 503);
     assert.match(body.message, /^The assistant couldn't answer just now/);
-    assert.deepEqual((await diner.get("/assistant/messages")).body.messages, []);
+    assert.deepEqual(
+      (await diner.get("/assistant/messages")).body.messages,
+      [],
+    );
   });
 }
 
 test("a reply that never ends is given up on", async (t) => {
   const impatient = await startTestServer({
-    settings: { ...model.settings, MODEL_TIMEOUT_SECONDS: "0.5", DATABASE_URL: server.settings.DATABASE_URL },
+    settings: {
+      ...model.settings,
+      MODEL_TIMEOUT_SECONDS: "0.5",
+      DATABASE_URL: server.settings.DATABASE_URL,
+    },
   });
   t.after(impatient.close);
   model.answerWith(() => ({ body: '{"choices":', hang: true }));
@@ -121,9 +192,17 @@ test("a reply that never ends is given up on", async (t) => {
 });
 
 test("the address may be given in any usual form, and needs a model's name", () => {
-  const read = (MODEL_URL) => readSettings({ ...TEST_SETTINGS, DATABASE_URL: "postgresql:///x", MODEL_URL });
+  const read = (MODEL_URL) =>
+    readSettings({
+      ...TEST_SETTINGS,
+      DATABASE_URL: "postgresql:///x",
+      MODEL_URL,
+    });
   for (const path of ["", "/", "/v1", "/v1/", "/v1/chat/completions"]) {
-    assert.equal(read(`http://model.test${path}`).MODEL_URL, "http://model.test/v1");
+    assert.equal(
+      read(`http://model.test${path}`).MODEL_URL,
+      "http://model.test/v1",
+    );
   }
   assert.throws(() => openServices(read("http://model.test")), /MODEL_NAME/);
 });

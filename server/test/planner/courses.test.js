@@ -6,7 +6,10 @@ import { layOutCourses } from "../../src/planner/courses.js";
 
 const everyLayout = (theme) => {
   const { from, to } = OUTINGS[theme];
-  return Array.from({ length: (to - from) * 60 + 1 }, (_, minute) => from * 60 + minute).map((start) => [start, layOutCourses(theme, start)]);
+  return Array.from(
+    { length: (to - from) * 60 + 1 },
+    (_, minute) => from * 60 + minute,
+  ).map((start) => [start, layOutCourses(theme, start)]);
 };
 
 for (const theme of Object.keys(OUTINGS)) {
@@ -16,7 +19,10 @@ for (const theme of Object.keys(OUTINGS)) {
       assert.ok(courses.length >= 2);
       courses.reduce((clock, { label, minutes, stayMinutes, from, to }) => {
         assert.equal(minutes, clock);
-        assert.ok(from <= minutes && minutes <= to && stayMinutes <= 120, `${label} from ${start}`);
+        assert.ok(
+          from <= minutes && minutes <= to && stayMinutes <= 120,
+          `${label} from ${start}`,
+        );
         return clock + stayMinutes;
       }, start);
     }
@@ -25,6 +31,9 @@ for (const theme of Object.keys(OUTINGS)) {
 
 test("day to night always reaches dinner and drinks", () => {
   for (const [, courses] of everyLayout("day_to_night")) {
-    assert.deepEqual(courses.slice(-2).map(({ label }) => label), ["Dinner", "Drinks"]);
+    assert.deepEqual(
+      courses.slice(-2).map(({ label }) => label),
+      ["Dinner", "Drinks"],
+    );
   }
 });
