@@ -2,15 +2,26 @@ import { createHash } from "node:crypto";
 import { findDates } from "./dates/findDates.js";
 import { amountsIn, plain } from "./print.js";
 
-const TIME = /(?<!:\d?)\d?\d:[0-5]\d/g;
-const CARD_NUMBER = /[x*#]{3,}[\s-]*\d+/g;
+// Only the hour's last digit: the one before it may belong to a date that touches the time.
+const TIME = /(\d: ?[0-5]\d)(?::\d\d)?/g;
+const NUMBER = /(?<!\d|\d[.,:])\d{2,}(?![.,:]?\d)/g;
+const CARD_NUMBER = /[x*]{3}[ -]*\d+/g;
 
-// Three bytes tell one receipt's figures apart, and are too few to identify a long number.
+// Three bytes tell one till's figures apart, and are too few to give a long number back.
 const digest = (value) =>
   createHash("sha256").update(String(value)).digest().readUIntBE(0, 3);
 
 const digestAll = (values) =>
   [...new Set(values.map(digest))].sort((a, b) => a - b);
+
+/** Opening hours are on all of a till's receipts, so round times count only when there is no other. */
+const timesIn = (text) => {
+  const times = [...text.matchAll(TIME)].map(([, time]) =>
+    time.replace(" ", ""),
+  );
+  const odd = times.filter((time) => !/[03]0$/.test(time));
+  return odd.length > 0 ? odd : times;
+};
 
 /** Digests of the figures on a receipt. It holds no words, and nothing about who paid. */
 export const fingerprintReceipt = ({ lines }) => {
@@ -18,21 +29,31 @@ export const fingerprintReceipt = ({ lines }) => {
   const amounts = lines.flatMap(amountsIn).filter(Boolean);
   return {
     days: digestAll(findDates(lines).flat()),
-    times: digestAll((text.match(TIME) ?? []).map((time) => time.slice(-4))),
+    times: digestAll(timesIn(text)),
     amounts: digestAll(amounts),
-    numbers: digestAll(text.match(/(?<![\d.,:/])\d{2,}(?![.,:/]?\d)/g) ?? []),
+    total: digest(Math.max(0, ...amounts)),
+    numbers: digestAll(text.match(NUMBER) ?? []),
   };
 };
 
-const missingFrom = (other, values) =>
-  values.filter((value) => !other.includes(value)).length;
+const share = (a, b) => a.some((value) => b.includes(value));
 
-/** How many figures contradict each other. One that a photo merely lacks contradicts nothing. */
-const conflicts = (a, b) => Math.min(missingFrom(a, b), missingFrom(b, a));
+const disagree = (a, b) => a.length > 0 && b.length > 0 && !share(a, b);
 
+const hasOwn = (a, b) => a.some((value) => !b.includes(value));
+
+/**
+ * Any one figure may be misread or cropped away, so two receipts count as different only when
+ * they contradict each other in two ways.
+ */
 export const isSameReceipt = (a, b) => {
-  if (missingFrom(a.amounts, b.amounts) === b.amounts.length) return false;
+  const contradictions = [
+    disagree(a.days, b.days),
+    disagree(a.times, b.times),
+    !a.amounts.includes(b.total) && !b.amounts.includes(a.total),
+    hasOwn(a.numbers, b.numbers) && hasOwn(b.numbers, a.numbers),
+  ];
   return (
-    Object.keys(a).filter((kind) => conflicts(a[kind], b[kind]) > 0).length < 2
+    share(a.amounts, b.amounts) && contradictions.filter(Boolean).length < 2
   );
 };

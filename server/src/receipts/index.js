@@ -19,7 +19,7 @@ export default {
       .int()
       .min(1)
       .max(16)
-      .default(1),
+      .optional(),
   },
   services: ({ OCR_MODELS_DIR, OCR_THREADS }) => ({
     receiptReader: createReceiptReader({

@@ -7,7 +7,7 @@ import { findPrintedTaxNumber, printsTaxNumber } from "./venue/taxNumbers.js";
 const judgeVenue = (lines, venue) => {
   const match = printsTaxNumber(lines, venue.taxNumber)
     ? "sure"
-    : matchNames([venue.name, ...(venue.receiptNames ?? [])], lines);
+    : matchNames(venue, lines);
   if (!match) return "venue_not_found";
 
   const { atTheDoor, maybeElsewhere } = matchPremises(venue, lines);
@@ -28,7 +28,7 @@ export const judgeReceipt = ({ reading: { lines }, venue, submittedOn }) => {
   return {
     receiptDate,
     holds: lines.length === 0 ? ["no_text"] : holds.filter(Boolean),
-    printedName: findPrintedName(lines),
+    printedName: findPrintedName(venue, lines),
     printedTaxNumber: findPrintedTaxNumber(lines),
   };
 };

@@ -1,5 +1,6 @@
 import { fold } from "@morselway/rules/fold";
 
+const HEADER_LINES = 10;
 const LOOKALIKES = { 0: "o", 1: "i", l: "i", 5: "s" };
 
 const AMOUNT =
@@ -15,11 +16,11 @@ export const plain = (line) =>
 export const wordsOf = (text) =>
   fold(plain(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
 
+export const unspaced = (text) => wordsOf(text).join("");
+
 /** What survives a reading: no spaces, no signs, and no telling 0 from O or 1 from l. */
 export const skeleton = (text) =>
-  wordsOf(text)
-    .join("")
-    .replace(/[01l5]/g, (sign) => LOOKALIKES[sign]);
+  unspaced(text).replace(/[01l5]/g, (sign) => LOOKALIKES[sign]);
 
 export const digitsOf = (text) => text.replace(/\D/g, "");
 
@@ -28,4 +29,11 @@ export const amountsIn = (line) => {
   const text = plain(line);
   const amounts = text.match(AMOUNT) ?? text.match(WHOLE_AMOUNT) ?? [];
   return amounts.map((amount) => Number(digitsOf(amount)));
+};
+
+/** The lines above the first price, where a till prints whose it is. */
+export const headerOf = (lines) => {
+  const top = lines.slice(0, HEADER_LINES);
+  const firstPrice = top.findIndex((line) => amountsIn(line).length > 0);
+  return firstPrice < 0 ? top : top.slice(0, firstPrice);
 };

@@ -5,7 +5,12 @@ const PATIENCE_MS = 120_000;
 const IDLE_MS = 5 * 60_000;
 
 const startWorker = () =>
-  fork(WORKER, { execArgv: [], serialization: "advanced" });
+  fork(WORKER, {
+    execArgv: [],
+    serialization: "advanced",
+    // It decodes strangers' photos, so it gets none of our secrets. Fewer arenas hold less memory.
+    env: { MALLOC_ARENA_MAX: "2" },
+  });
 
 const ask = (worker, question) =>
   new Promise((resolve, reject) => {
@@ -30,7 +35,7 @@ const ask = (worker, question) =>
 export const createReceiptReader = ({
   patienceMs = PATIENCE_MS,
   ...options
-}) => {
+} = {}) => {
   let worker = null;
   let timer;
   let closed = false;

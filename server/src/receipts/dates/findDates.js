@@ -7,11 +7,11 @@ const YEAR_FIRST = new Set("SE LT HU JP CN KR TW MN CA".split(" "));
 
 // The reader drops spaces, so a time may touch either end of a date. Other digits may not.
 const START = String.raw`(?:(?<!\d|\d[./-])|(?<=\d:\d\d-?))`;
-const END = String.raw`(?:(?![./:-]?\d)|(?=[/-]?\d\d?:\d\d))`;
+const END = String.raw`(?:(?![./:-]?\d)|(?=[./-]?\d\d?:\d\d))`;
 const YEAR = String.raw`(?<year>20\d\d|\d\d)`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er)?`;
 const MONTH = String.raw`(?<name>[a-z]{3,10}?)`;
-const GAP = String.raw`[\s.,'’"/-]`;
+const GAP = String.raw`[^a-z\d:]`;
 
 const pattern = (source) => new RegExp(source + END, "g");
 
@@ -27,7 +27,7 @@ const PATTERNS = [
     `${START}${DAY}${GAP}{0,2}(?:de ?)??${MONTH}${GAP}{0,3}(?:de ?)?${YEAR}`,
   ),
   pattern(
-    `(?<![a-z])${MONTH}${GAP}{0,2}${DAY}(?:${GAP}{1,3}|(?=20\\d\\d))${YEAR}`,
+    `(?<![a-z])${MONTH}${GAP}{0,2}${DAY}(?:${GAP}{1,3}|(?=20\\d\\d)|(?<=\\d\\d)(?<!20))${YEAR}`,
   ),
 ];
 

@@ -13,7 +13,10 @@ const openSession = async (path) =>
   ort.InferenceSession.create(await readFile(path));
 
 /** PaddleOCR's two steps: finding the boxes that hold text, and reading one. */
-export const loadModels = async ({ modelFiles = BUNDLED_FILES, threads }) => {
+export const loadModels = async ({
+  modelFiles = BUNDLED_FILES,
+  threads = 1,
+}) => {
   ort.env.wasm.numThreads = threads;
   const [detectionPath, recognitionPath, dictionaryPath] = modelFiles;
   const characters = await readFile(dictionaryPath, "utf8");
@@ -36,6 +39,16 @@ export const loadModels = async ({ modelFiles = BUNDLED_FILES, threads }) => {
     findBoxes: (image, maxSideLength) =>
       detection.run(image, { maxSideLength }),
     // One box a call: a batch is padded to its widest box, which triples the work.
-    readBox: async (image, box) => (await recognition.run(image, [box]))[0],
+    readBox: async (image, box, stretch) => {
+      const crop = image.cropRotated(box.points);
+      const size = {
+        width: Math.round(crop.width * stretch),
+        height: crop.height,
+      };
+      const [{ text, confidence }] = await recognition.run(crop.resize(size), [
+        { x: 0, y: 0, ...size },
+      ]);
+      return { box, text, confidence };
+    },
   };
 };

@@ -4,10 +4,12 @@ import { heightOf, joinIntoLines, widthOf } from "./lines.js";
 
 const LONGEST_SIDE = 2000;
 // Time and memory grow with the area searched, so a long narrow receipt keeps more of its length.
-const PIXELS_SEARCHED = 600_000;
+const PIXELS_SEARCHED = 750_000;
 const MOST_BOXES = 300;
 const SAMPLED_BOXES = 5;
 const CLEARLY_UPRIGHT = 0.85;
+const STRETCH = 1.8;
+const CLEAR = 0.9;
 const LEGIBLE = 0.6;
 
 const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
@@ -33,9 +35,19 @@ const findPrint = async (models, jpeg, degrees) => {
 const liesSideways = ({ boxes }) =>
   sum(boxes.map(heightOf)) > sum(boxes.map(widthOf));
 
+const isLong = (box) => widthOf(box) > 10 * heightOf(box);
+
+/** Tills print narrow letters, and names at double height, which read better stretched. */
+const readBox = async (models, image, box) => {
+  const piece = await models.readBox(image, box, 1);
+  if (piece.confidence >= CLEAR || isLong(box)) return piece;
+  const wider = await models.readBox(image, box, STRETCH);
+  return wider.confidence > piece.confidence ? wider : piece;
+};
+
 const readBoxes = async (models, image, boxes) => {
   const pieces = [];
-  for (const box of boxes) pieces.push(await models.readBox(image, box));
+  for (const box of boxes) pieces.push(await readBox(models, image, box));
   return pieces;
 };
 

@@ -1,5 +1,11 @@
-import { amountsIn, digitsOf, plain, skeleton, wordsOf } from "../print.js";
-import { headerOf } from "./names.js";
+import {
+  amountsIn,
+  digitsOf,
+  headerOf,
+  plain,
+  skeleton,
+  wordsOf,
+} from "../print.js";
 import { STREET_TYPES } from "./vocabulary.js";
 
 // The end of a phone number is the same with or without its country and area codes.

@@ -13,17 +13,21 @@ export const VENUE_TYPES = list(`
   restaurant restaurante ristorante restoran restaurang ravintola lokanta
   cafe caffe coffee kahvila bar pub tavern bistro brasserie trattoria osteria
   pizzeria grill kitchen cuisine diner deli bakery backerei boulangerie
-  gaststatte imbiss
+  brewery steakhouse eatery cantina gaststatte imbiss
 `);
 
 /** Words that any receipt might print, on a line of their own. */
-export const COMMON_WORDS = list(`
+export const TILL_WORDS = list(`
   total subtotal summe cash card credit visa change tax vat tip service
   receipt invoice bill check ticket order table guest guests customer copy
   rechnung quittung beleg kasse tisch factura mesa kuitti kvitto
   server cashier counter sale store shop station terminal main house
   welcome willkommen bienvenue hello thank thanks you danke merci gracias
   open closed paid to go in out for here eat dine take away takeout drive thru delivery
+  of purchase
+`);
+
+export const MENU_WORDS = list(`
   menu breakfast brunch lunch dinner special happy hour food drink drinks fresh hot
   terrace patio garden lounge buffet express
   espresso cappuccino latte americano mocha macchiato tea chai water juice cola
@@ -39,6 +43,3 @@ export const STREET_TYPES = list(`
   via viale piazza corso rua jalan jln ulica ul strasse str platz weg gasse allee
   cadde caddesi cad sokak sokagi sok
 `);
-
-/** Matches any run of the words, which the reader may have joined up. */
-export const anyRunOf = (...lists) => `(?:${lists.flat().join("|")})*`;
