@@ -32,11 +32,9 @@ const visibility = z.enum(Object.keys(VISIBILITIES), {
 
 const district = typedText("The district", { min: 1, max: 100 });
 
-export const startTime = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, {
-    error: "The start time must look like 18:30.",
-  });
+export const startTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, {
+  error: "The start time must look like 18:30.",
+});
 
 const stayMinutes = z
   .int({
@@ -71,8 +69,8 @@ export const routeInput = z.object({
   stops: stopInputs,
   // The revision that an edit started from.
   revision: z.int().min(0).max(1_000_000_000).nullish(),
-  // Lets one device send several edits from one revision without conflicting with itself.
-  deviceId: z.string().min(1).max(100).optional(),
+  // Shared by offline edits that build on one another, so that they don't conflict with each other.
+  chainId: z.string().min(1).max(100).optional(),
 });
 
 export const leg = z.object({
