@@ -25,11 +25,12 @@ const saveDigest = (edit) => digest(edit, edit.revision ?? 0, edit.chainId);
 
 /** Whether an edit "applies" to the stored route, is a "repeat" of what it holds, or is a "conflict". */
 export const judgeEdit = (edit, stored) => {
-  if (digest(edit) === digest(stored)) return "repeat";
+  const savedBefore = stored.recentSaves.indexOf(saveDigest(edit));
+  if (savedBefore === 0 || digest(edit) === digest(stored)) return "repeat";
   const sawLatest =
     edit.revision === stored.revision || edit.chainId === stored.lastChainId;
   if (sawLatest) return "applies";
-  return stored.recentSaves.includes(saveDigest(edit)) ? "repeat" : "conflict";
+  return savedBefore > 0 ? "repeat" : "conflict";
 };
 
 /** What `judgeEdit` will need to know once this edit is stored with this visibility. */
