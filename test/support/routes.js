@@ -6,7 +6,9 @@ import { addVenue, metersNorth } from "./venues.js";
 export const addVenuesAlong = async (server, distances) => {
   const venues = [];
   for (const meters of distances) {
-    venues.push(await addVenue(server, { name: `At ${meters}`, ...metersNorth(meters) }));
+    venues.push(
+      await addVenue(server, { name: `At ${meters}`, ...metersNorth(meters) }),
+    );
   }
   return venues;
 };
@@ -34,4 +36,8 @@ export const addRoute = (client, venues, changes) =>
 
 /** Saves changes made to this version of a route. */
 export const editRoute = (client, { id, stops, legs, ...route }, changes) =>
-  save(client, id, { ...route, stops: stops.map(({ venue, ...stop }) => stop), ...changes });
+  save(client, id, {
+    ...route,
+    stops: stops.map(({ venue, ...stop }) => stop),
+    ...changes,
+  });

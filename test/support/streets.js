@@ -10,7 +10,9 @@ const LINES = [...Array(15).keys()];
 /** The position so many meters north and east of CENTRE. */
 export const pointAt = (north, east = 0) => ({
   lat: metersNorth(north).lat,
-  lng: CENTRE.lng + east / EARTH_RADIUS_METERS / toRadians(1) / Math.cos(toRadians(CENTRE.lat)),
+  lng:
+    CENTRE.lng +
+    east / EARTH_RADIUS_METERS / toRadians(1) / Math.cos(toRadians(CENTRE.lat)),
 });
 
 const junctionId = (row, column) => 1 + row * LINES.length + column;
@@ -21,7 +23,10 @@ const way = ([name, junctions], index) =>
 const gridExtract = (north, streetName) => {
   const junctions = LINES.flatMap((row) =>
     LINES.map((column) => {
-      const { lat, lng } = pointAt(north + row * BLOCK_METERS, column * BLOCK_METERS);
+      const { lat, lng } = pointAt(
+        north + row * BLOCK_METERS,
+        column * BLOCK_METERS,
+      );
       return `<node id="${junctionId(row, column)}" lat="${lat.toFixed(7)}" lon="${lng.toFixed(7)}"/>`;
     }),
   );
@@ -37,10 +42,14 @@ export const importStreets = async ({ context }, name, extract) => {
   const file = join(context.settings.DATA_DIR, "upload.osm");
   await writeFile(file, extract);
   const printed = [];
-  await buildStreets(context, { file, name, country: "DE" }, (line) => printed.push(line));
+  await buildStreets(context, { file, name, country: "DE" }, (line) =>
+    printed.push(line),
+  );
   return printed.join("\n");
 };
 
 /** A 3.5 km grid of 250 m blocks, north-east from `pointAt(north)`. Avenues run north, lanes east. */
-export const addStreetGrid = (server, { name = "Gridton", north = 0, streetName = "Avenue" } = {}) =>
-  importStreets(server, name, gridExtract(north, streetName));
+export const addStreetGrid = (
+  server,
+  { name = "Gridton", north = 0, streetName = "Avenue" } = {},
+) => importStreets(server, name, gridExtract(north, streetName));

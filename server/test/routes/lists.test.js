@@ -17,30 +17,43 @@ for (const [stops, district] of [
   [[middle, near], "old harbour"],
 ]) {
   server.clock.advance({ minutes: 1 });
-  created.push(await addRoute(ana, stops, { district, visibility: "community" }));
+  created.push(
+    await addRoute(ana, stops, { district, visibility: "community" }),
+  );
 }
 
 const readInPairs = async (path, query) => {
   const { routes, next } = (await ana.get(path, { ...query, limit: 2 })).body;
-  return next ? [...routes, ...(await readInPairs(path, { ...query, cursor: next }))] : routes;
+  return next
+    ? [...routes, ...(await readInPairs(path, { ...query, cursor: next }))]
+    : routes;
 };
 
 test("pages run nearest first, and miss none of the routes that start at one venue", async () => {
   const cards = await readInPairs("/routes", community);
-  assert.deepEqual(cards.map((card) => card.distanceMeters), [200, 200, 200, 200, 200, 3000, 900_000]);
+  assert.deepEqual(
+    cards.map((card) => card.distanceMeters),
+    [200, 200, 200, 200, 200, 3000, 900_000],
+  );
   assert.equal(new Set(cards.map(({ id }) => id)).size, 7);
 });
 
 test("a card says what its route says", async () => {
-  const { routes } = (await server.guest.get("/routes", { ...community, district: " KADIKOY " })).body;
+  const { routes } = (
+    await server.guest.get("/routes", { ...community, district: " KADIKOY " })
+  ).body;
   const [{ distanceMeters, ...card }] = routes;
   assert.equal(routes.length, 1);
   assert.deepEqual({ ...created[0], ...card }, created[0]);
-  assert.deepEqual([card.stopNames, card.authorName], [["At 900000", "At 200"], "Ana"]);
+  assert.deepEqual(
+    [card.stopNames, card.authorName],
+    [["At 900000", "At 200"], "Ana"],
+  );
 });
 
 test("each district is offered once, nearest first", async () => {
-  const { districts } = (await server.guest.get("/routes/districts", community)).body;
+  const { districts } = (await server.guest.get("/routes/districts", community))
+    .body;
   assert.deepEqual(districts, ["Old Harbour", "Kadıköy"]);
 });
 
@@ -55,10 +68,16 @@ test("a blocked author's routes are hidden from the one who blocked them", async
   const ben = await server.signIn();
   await ben.post("/blocks", { routeId: created[0].id });
   assert.deepEqual((await ben.get("/routes", community)).body.routes, []);
-  assert.equal((await server.guest.get("/routes", community)).body.routes.length, 7);
+  assert.equal(
+    (await server.guest.get("/routes", community)).body.routes.length,
+    7,
+  );
 });
 
 test("a cursor from another list is refused", async () => {
   const { next: cursor } = (await ana.get("/routes/mine", { limit: 1 })).body;
-  assert.equal((await ana.get("/routes", { ...community, cursor })).body.code, "bad_cursor");
+  assert.equal(
+    (await ana.get("/routes", { ...community, cursor })).body.code,
+    "bad_cursor",
+  );
 });

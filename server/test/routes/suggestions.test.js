@@ -2,7 +2,12 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { weeklyHours } from "@morselway/rules/venues/hours";
 import fc from "fast-check";
-import { addRoute, addVenuesAlong, editRoute, stopsAt } from "../../../test/support/routes.js";
+import {
+  addRoute,
+  addVenuesAlong,
+  editRoute,
+  stopsAt,
+} from "../../../test/support/routes.js";
 import { startTestServer } from "../../../test/support/server.js";
 import { addStreetGrid } from "../../../test/support/streets.js";
 import { addVenue, metersNorth } from "../../../test/support/venues.js";
@@ -14,18 +19,34 @@ await addStreetGrid(server);
 const ana = await server.signIn();
 
 const askForOrder = async (venues) =>
-  (await ana.post("/routes/shortest-order", { mode: "walk", stops: stopsAt(venues) })).body;
+  (
+    await ana.post("/routes/shortest-order", {
+      mode: "walk",
+      stops: stopsAt(venues),
+    })
+  ).body;
 
 test("the shortest order keeps both ends, and saves what it says it will", async () => {
   const venues = await addVenuesAlong(server, [600, 3100, 100, 1600, 2600]);
   const route = await addRoute(ana, venues);
   const { venueIds, savedSeconds, savedMeters } = await askForOrder(venues);
-  const shorter = await editRoute(ana, route, { stops: venueIds.map((venueId) => ({ venueId })) });
+  const shorter = await editRoute(ana, route, {
+    stops: venueIds.map((venueId) => ({ venueId })),
+  });
 
-  assert.deepEqual(shorter.stopNames, ["At 600", "At 100", "At 1600", "At 3100", "At 2600"]);
+  assert.deepEqual(shorter.stopNames, [
+    "At 600",
+    "At 100",
+    "At 1600",
+    "At 3100",
+    "At 2600",
+  ]);
   assert.deepEqual(
     [savedSeconds, savedMeters],
-    [route.totalSeconds - shorter.totalSeconds, route.totalMeters - shorter.totalMeters],
+    [
+      route.totalSeconds - shorter.totalSeconds,
+      route.totalMeters - shorter.totalMeters,
+    ],
   );
 });
 
@@ -39,15 +60,25 @@ const everyOrder = (stops) =>
   stops.length === 0
     ? [[]]
     : stops.flatMap((stop) =>
-        everyOrder(stops.filter((other) => other !== stop)).map((rest) => [stop, ...rest]),
+        everyOrder(stops.filter((other) => other !== stop)).map((rest) => [
+          stop,
+          ...rest,
+        ]),
       );
 
 test("no order beats the quickest, on one-way streets too", () => {
   const six = (item) => fc.array(item, { minLength: 6, maxLength: 6 });
   fc.assert(
     fc.property(six(six(fc.nat(1000))), (seconds) => {
-      const total = (order) => order.slice(1).reduce((sum, to, index) => sum + seconds[order[index]][to], 0);
-      const orders = everyOrder([1, 2, 3, 4]).map((middle) => [0, ...middle, 5]);
+      const total = (order) =>
+        order
+          .slice(1)
+          .reduce((sum, to, index) => sum + seconds[order[index]][to], 0);
+      const orders = everyOrder([1, 2, 3, 4]).map((middle) => [
+        0,
+        ...middle,
+        5,
+      ]);
       const found = quickestOrder(seconds);
       assert.ok(orders.map(String).includes(String(found)));
       assert.equal(total(found), Math.min(...orders.map(total)));
@@ -62,7 +93,9 @@ test("Swap offers similar places that stay open, preferences first", async () =>
       name,
       kind: "ice_cream",
       ...metersNorth(meters),
-      openingHours: closingHour && weeklyHours([{ day: 5, from: 600, to: closingHour * 60 }]),
+      openingHours:
+        closingHour &&
+        weeklyHours([{ day: 5, from: 600, to: closingHour * 60 }]),
       ...facts,
     });
   const stop = await addPlace("Gelato Nove", 0, 19);
@@ -83,5 +116,8 @@ test("Swap offers similar places that stay open, preferences first", async () =>
     prefer: "vegan",
     exclude: onRoute.id,
   });
-  assert.deepEqual(body.venues.map(({ name }) => name), ["Vegan ices", "Ices", "A café"]);
+  assert.deepEqual(
+    body.venues.map(({ name }) => name),
+    ["Vegan ices", "Ices", "A café"],
+  );
 });

@@ -1,13 +1,19 @@
-import { addRoute, addVenuesAlong, routeThrough } from "../../../../test/support/routes.js";
+import {
+  addRoute,
+  addVenuesAlong,
+  routeThrough,
+} from "../../../../test/support/routes.js";
 
-const aboutRoute = (visibility) => async ({ server, diner }) => {
-  const venues = await addVenuesAlong(server, [0, 500]);
-  const { id, revision } = await addRoute(diner, venues, { visibility });
-  return {
-    params: { id, venueId: venues[0].id },
-    body: routeThrough(venues, { title: "Renamed", revision }),
+const aboutRoute =
+  (visibility) =>
+  async ({ server, diner }) => {
+    const venues = await addVenuesAlong(server, [0, 500]);
+    const { id, revision } = await addRoute(diner, venues, { visibility });
+    return {
+      params: { id, venueId: venues[0].id },
+      body: routeThrough(venues, { title: "Renamed", revision }),
+    };
   };
-};
 
 const whilePrivate = { allow: "owner", prepare: aboutRoute("private") };
 const evenWhenPublic = { allow: "owner", prepare: aboutRoute("community") };
