@@ -4,7 +4,7 @@ import {
 } from "@morselway/rules/perks/alerts";
 
 // A new phone has no cursor, and shouldn't hear last year's news.
-const NEWS_DAYS = 30;
+const NEWS_DAYS = 14;
 
 /** `pushEndpoint` is an opaque id. It is stored, and never contacted. */
 export const saveSubscription = (
