@@ -1,1 +1,3 @@
-export default {};
+import { blockEndpoints, reportEndpoints } from "./endpoints.js";
+
+export default { endpoints: [reportEndpoints, blockEndpoints] };
