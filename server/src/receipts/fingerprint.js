@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { findDates } from "./dates/findDates.js";
-import { amountsIn, plain } from "./print.js";
+import { amountsIn, digitsOf, plain } from "./print.js";
 
 // Only the hour's last digit: the one before it may belong to a date that touches the time.
 const TIME = /(\d: ?[0-5]\d)(?::\d\d)?/g;
@@ -14,13 +14,14 @@ const digest = (value) =>
 const digestAll = (values) =>
   [...new Set(values.map(digest))].sort((a, b) => a - b);
 
-/** Opening hours are on all of a till's receipts, so round times count only when there is no other. */
-const timesIn = (text) => {
-  const times = [...text.matchAll(TIME)].map(([, time]) =>
-    time.replace(" ", ""),
+/** Two round times on a line are opening hours, which all of a till's receipts share. */
+const timesIn = (line) => {
+  const times = [...plain(line).matchAll(TIME)].map(([, time]) =>
+    digitsOf(time),
   );
-  const odd = times.filter((time) => !/[03]0$/.test(time));
-  return odd.length > 0 ? odd : times;
+  const areOpeningHours =
+    times.length > 1 && times.every((time) => /[03]0$/.test(time));
+  return areOpeningHours ? [] : times;
 };
 
 /** Digests of the figures on a receipt. It holds no words, and nothing about who paid. */
@@ -29,7 +30,7 @@ export const fingerprintReceipt = ({ lines }) => {
   const amounts = lines.flatMap(amountsIn).filter(Boolean);
   return {
     days: digestAll(findDates(lines).flat()),
-    times: digestAll(timesIn(text)),
+    times: digestAll(lines.flatMap(timesIn)),
     amounts: digestAll(amounts),
     total: digest(Math.max(0, ...amounts)),
     numbers: digestAll(text.match(NUMBER) ?? []),

@@ -11,7 +11,11 @@ const WHOLE_AMOUNT =
 
 /** A line in plain lower case. The reader drops accents and sometimes gives full-width signs. */
 export const plain = (line) =>
-  line.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+  line
+    .normalize("NFKD")
+    .replace(/\p{M}/gu, "")
+    .toLowerCase()
+    .replaceAll("ı", "i");
 
 export const wordsOf = (text) =>
   fold(plain(text)).match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -12,6 +12,10 @@ const YEAR = String.raw`(?<year>20\d\d|\d\d)`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er)?`;
 const MONTH = String.raw`(?<name>[a-z]{3,10}?)`;
 const GAP = String.raw`[^a-z\d:]`;
+// "Mayo 7.27" is a dip.
+const NOT_A_PRICE = String.raw`(?!\d+[.,]\d\d(?!\d| \d\d?:))`;
+// The reader may lose the apostrophe of "Mar19'17", but "Mar 2019" is not the 20th.
+const DAY_TO_YEAR = String.raw`(?:${GAP}{1,3}|(?=20\d\d)|(?<=\d\d)(?<!20))`;
 
 const pattern = (source) => new RegExp(source + END, "g");
 
@@ -27,13 +31,13 @@ const PATTERNS = [
     `${START}${DAY}${GAP}{0,2}(?:de ?)??${MONTH}${GAP}{0,3}(?:de ?)?${YEAR}`,
   ),
   pattern(
-    `(?<![a-z])${MONTH}${GAP}{0,2}${DAY}(?:${GAP}{1,3}|(?=20\\d\\d)|(?<=\\d\\d)(?<!20))${YEAR}`,
+    `(?<![a-z])${MONTH}${GAP}{0,2}${NOT_A_PRICE}${DAY}${DAY_TO_YEAR}${YEAR}`,
   ),
 ];
 
 const TWELVE_HOUR_CLOCK = /\d:\d\d ?[ap]\.?m/;
 const DEADLINE =
-  /valid|expir|\bexp\b|until|thru(?=\W*\d+[./-])(?<!drive.?thru)|through|before|redeem|coupon|voucher|\boffer|\bends\b|use ?by|gultig|gutschein|\bbis\b|valable|jusqu|hasta|caduca|scade|geldig|giltig|voimassa|gecerli|wazn/;
+  /valid|expir|\bexp\b|until|(?<!drive.?)thr(u|ough)|before|redeem|coupon|voucher|\boffer|\bends\b|use ?by|gultig|gutschein|\bbis\b|valable|jusqu|hasta|caduca|scade|geldig|giltig|voimassa|gecerli|wazne/;
 
 const dayOf = (year, month, day) => {
   const date = new Date(Date.UTC(2000 + (year % 100), month - 1, day));

@@ -1,25 +1,26 @@
 import { RECEIPT_VALID_DAYS } from "@morselway/rules/receipts";
+import { addDays } from "@morselway/rules/venues/clock";
 import { findDates } from "./findDates.js";
 
-const DAY_MS = 86_400_000;
+// Beside a later date, one this old is a founding day or a version number.
+const ANCIENT_DAYS = 3650;
 
 /** A receipt is recent only if it is so by every way of reading each of its dates. */
 export const judgeDate = (lines, country, submittedOn) => {
-  const ageOf = (day) => (Date.parse(submittedOn) - Date.parse(day)) / DAY_MS;
-  const isRecent = (day) => ageOf(day) <= RECEIPT_VALID_DAYS;
+  const within = (age) => (day) => day >= addDays(submittedOn, -age);
+  const isRecent = within(RECEIPT_VALID_DAYS);
 
   const days = findDates(lines, country).flat();
   if (days.length === 0) return { receiptDate: null, hold: "no_date" };
 
   // It can't have been printed on a day that is still to come.
-  const possible = days.filter((day) => ageOf(day) >= 0);
-  if (possible.length === 0)
-    return { receiptDate: days[0], hold: "future_date" };
+  const past = days.filter((day) => day <= submittedOn);
+  if (past.length === 0) return { receiptDate: days[0], hold: "future_date" };
+  if (!past.some(isRecent)) return { receiptDate: past[0], hold: "too_old" };
 
-  const [receiptDate] = possible;
-  if (possible.every(isRecent)) return { receiptDate, hold: null };
+  const plausible = past.filter(within(ANCIENT_DAYS));
   return {
-    receiptDate,
-    hold: possible.some(isRecent) ? "unclear_date" : "too_old",
+    receiptDate: plausible[0],
+    hold: plausible.every(isRecent) ? null : "unclear_date",
   };
 };

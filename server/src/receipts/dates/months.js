@@ -9,7 +9,7 @@ const listNames = () =>
       timeZone: "UTC",
     });
     return Array.from({ length: 12 }, (_, index) => ({
-      name: plain(format.format(Date.UTC(2000, index))).replaceAll("ı", "i"),
+      name: plain(format.format(Date.UTC(2000, index))),
       month: index + 1,
     }));
   });
