@@ -106,6 +106,35 @@ test("a chain's receipt that prints another street is held, known branch or not"
   }
 });
 
+for (const [address, printed] of [
+  ["889 West 190th Street, Gardena", "889 W. 190th St"],
+  ["Münsterplatz 21, 53111 Bonn", "Muensterplatz 21"],
+  ["Großkölnstraße 6, Aachen", "GroBkolnstr.6 52062 Aachen"],
+  ["Büchel 18, Aachen", "Buchel 18"],
+  ["Waverley Mall, 3 Princes Street, Edinburgh", "3 Princes Street"],
+  ["21, Jalan Bunga Kantan, Setapak", "NO 21,JLN BUNGA KANTAN"],
+])
+  test(`"${printed}" is ${address}, and no other branch`, () => {
+    assert.deepEqual(holdsAt({ name: "Mira", address }, "Mira", printed), []);
+    assert.deepEqual(
+      holdsAt({ address: "4 Mill Road" }, "Casa Verde", printed),
+      ["other_branch"],
+    );
+  });
+
+test("the only branch needn't print its address", () => {
+  assert.deepEqual(
+    holdsAt(
+      { address: "4 Mill Road" },
+      "Casa Verde",
+      "Since 1998",
+      "Table 12",
+      "8 April 2027",
+    ),
+    [],
+  );
+});
+
 test("among branches, the receipt must point at this one", () => {
   const phone = "0800 555 0100";
   const venue = {

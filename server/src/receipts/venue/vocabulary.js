@@ -24,7 +24,7 @@ export const TILL_WORDS = list(`
   server cashier counter sale store shop station terminal main house
   welcome willkommen bienvenue hello thank thanks you danke merci gracias
   open closed paid to go in out for here eat dine take away takeout drive thru delivery
-  of purchase
+  of purchase tel phone fax no nr reg till pos covers tafel masa bon
 `);
 
 export const MENU_WORDS = list(`
@@ -39,7 +39,13 @@ export const MENU_WORDS = list(`
 
 export const STREET_TYPES = list(`
   street st road rd avenue ave av boulevard blvd drive dr lane ln way place
+  row terrace crescent turnpike tpke aleja carrer
   square highway hwy parkway pkwy pike quay rue quai calle avenida plaza paseo
   via viale piazza corso rua jalan jln ulica ul strasse str platz weg gasse allee
   cadde caddesi cad sokak sokagi sok
+`);
+
+export const ADDRESS_WORDS = list(`
+  north south east west northeast northwest southeast southwest
+  no suite ste unit floor
 `);
