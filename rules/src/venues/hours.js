@@ -44,8 +44,19 @@ export const weeklyHours = (periods) => {
 export const rangesOn = ({ week, exceptions }, date) =>
   exceptions[date] ?? week[weekdayOf(date)];
 
+const rangeIn = (ranges, minutes) =>
+  ranges.find(({ from, to }) => from <= minutes && minutes < to);
+
+/** The range that holds this instant, if any does. */
+export const rangeAt = (venue, instant) => {
+  const { date, minutes } = wallClock(venue, instant);
+  return (
+    venue.openingHours && rangeIn(rangesOn(venue.openingHours, date), minutes)
+  );
+};
+
 const stateIn = (ranges, minutes) => {
-  const range = ranges.find(({ from, to }) => from <= minutes && minutes < to);
+  const range = rangeIn(ranges, minutes);
   if (!range) return "closed";
   return range.doubt ? "unknown" : "open";
 };

@@ -7,7 +7,7 @@ import {
   weekdayOf,
   WEEKDAYS,
 } from "./clock.js";
-import { openStateAt, rangesOn } from "./hours.js";
+import { openStateAt, rangeAt, rangesOn } from "./hours.js";
 
 const LABELS = {
   open: "Open now",
@@ -30,10 +30,8 @@ const describeChange = (venue, instant, { state, changesAt, changesTo }) => {
       ? `until ${until}`
       : `until ${until} or later`;
   }
-  const opening = rangesOn(venue.openingHours, date).find(
-    ({ from }) => from === minutes,
-  );
-  if (state === "unknown" || opening.doubt === "unknown") return null;
+  if (state === "unknown" || rangeAt(venue, changesAt)?.doubt === "unknown")
+    return null;
   if (date === today) return `opens ${time}`;
   if (date === addDays(today, 1)) return `opens tomorrow ${time}`;
   return date === addDays(today, 7)
@@ -49,6 +47,12 @@ export const describeOpenState = (venue, instant) => {
     return { state: "closed", label, detail: null };
   }
   const now = openStateAt(venue, instant);
+  if (rangeAt(venue, instant)?.doubt === "open_end")
+    return {
+      state: now.state,
+      label: "May be open",
+      detail: "no set closing time",
+    };
   return {
     state: now.state,
     label: LABELS[now.state],
@@ -80,6 +84,27 @@ const describeRange = ({ from, to, doubt }) => {
   return `${formatMinutes(from)}–${formatMinutes(to)}${doubt ? " (unconfirmed)" : ""}`;
 };
 
+// The open end of "18:00–23:00+" is no range of its own, even where it starts at midnight.
+const describeDay = (dayBefore, day, dayAfter) => {
+  const isTailOf = (ranges, tail, shift = 0) =>
+    tail.doubt === "open_end" &&
+    ranges.some(({ to }) => to === tail.from + shift);
+  const runsOn = (range) =>
+    day.some((next) => isTailOf([range], next)) ||
+    dayAfter.some((next) => isTailOf([range], next, DAY_MINUTES));
+
+  return joinOvernight(dayBefore, day, dayAfter)
+    .filter(
+      (range) =>
+        !isTailOf(day, range) && !isTailOf(dayBefore, range, DAY_MINUTES),
+    )
+    .map(
+      (range) =>
+        describeRange(range) +
+        (!range.doubt && runsOn(range) ? " or later" : ""),
+    );
+};
+
 /** Seven days from the venue's today, each `{date, weekday, times: [text], isException}`; null if unknown. */
 export const describeWeek = (venue, instant) => {
   const hours = venue.openingHours;
@@ -87,13 +112,13 @@ export const describeWeek = (venue, instant) => {
   const today = wallClock(venue, instant).date;
   return WEEKDAYS.map((_, ahead) => {
     const date = addDays(today, ahead);
-    const ranges = joinOvernight(
+    const times = describeDay(
       ...[-1, 0, 1].map((days) => rangesOn(hours, addDays(date, days))),
     );
     return {
       date,
       weekday: WEEKDAYS[weekdayOf(date)],
-      times: ranges.length > 0 ? ranges.map(describeRange) : ["Closed"],
+      times: times.length > 0 ? times : ["Closed"],
       isException: date in hours.exceptions,
     };
   });

@@ -56,13 +56,14 @@ const listOf = (value) =>
 const isYes = (value) =>
   !["", "no", "none", "0", "false", "unknown"].includes(wordOf(value));
 
-const kindOf = (tags) =>
-  listOf(wordOf(tags.amenity)).find((kind) => Object.hasOwn(KINDS, kind));
+// Of several, as in "nightclub;restaurant", the first is what the place mainly is.
+const kindOf = (tags) => listOf(wordOf(tags.amenity))[0];
 
 /** Whether this is a named place to eat or drink that is still in business. */
 export const isVenue = (tags) =>
-  Boolean(tags.amenity && kindOf(tags) && textOf(tags.name)) &&
-  ![tags.disused, tags.abandoned].map(wordOf).includes("yes");
+  Boolean(
+    tags.amenity && Object.hasOwn(KINDS, kindOf(tags)) && textOf(tags.name),
+  ) && ![tags.disused, tags.abandoned].map(wordOf).includes("yes");
 
 const addressOf = (tags, country) => {
   const part = (key) => textOf(tags[`addr:${key}`]);
@@ -93,12 +94,14 @@ const websiteOf = (tags) => {
 };
 
 const labelsOf = (tags, kind) => {
-  const menu = wordOf(tags.cuisine).split(/\s*[;,]\s*/);
+  const menu = wordOf(tags.cuisine).replace(/[ _]/g, "").split(/[;,]/);
   // Some mappers put diets and "fine_dining" among the cuisines.
   const found = (keysByLabel) =>
     Object.keys(keysByLabel).filter((label) => {
       const answers = keysByLabel[label].flatMap((key) => tags[key] ?? []);
-      return answers.length > 0 ? answers.some(isYes) : menu.includes(label);
+      return answers.length > 0
+        ? answers.some(isYes)
+        : menu.includes(label.replace("_", ""));
     });
   return {
     tags: [

@@ -9,20 +9,23 @@ import OpeningHours from "opening_hours";
 // Dated hours are worked out this far ahead, and again long before they run out.
 const WEEKS_AHEAD = 16;
 const RENEW_AFTER_DAYS = 28;
-// Enough for two plain weeks to outvote one in which the clocks change.
-const WEEKS_IF_STABLE = 3;
 // They have to fit in an index row.
 const MAX_RANGES = 240;
 
-// The library knows no clock but the process's. Nothing else runs before it is put back.
-const inTimeZone = (timeZone, work) => {
-  const { TZ } = process.env;
+const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/i;
+
+// The library knows no clock but the process's, and prints the errors that it also throws.
+// Nothing else runs before both are put back.
+const quietlyInZone = (timeZone, work) => {
+  const [processZone, printError] = [process.env.TZ, console.error];
   process.env.TZ = timeZone;
+  console.error = () => {};
   try {
     return work();
   } finally {
-    if (TZ === undefined) delete process.env.TZ;
-    else process.env.TZ = TZ;
+    console.error = printError;
+    if (processZone === undefined) delete process.env.TZ;
+    else process.env.TZ = processZone;
   }
 };
 
@@ -73,7 +76,7 @@ const expand = (text, { lat, lng, country, region }, today) => {
   );
   const isStable = rules.isWeekStable();
   const dates = Array.from(
-    { length: 7 * (isStable ? WEEKS_IF_STABLE : WEEKS_AHEAD) },
+    { length: 7 * (isStable ? 1 : WEEKS_AHEAD) },
     (_, day) => addDays(today, day - 2),
   );
   const intervals = rules.getOpenIntervals(
@@ -142,8 +145,7 @@ const hoursOf = (place, today) => {
 export const withHours = (facts, instant) => {
   if (!facts.hoursText) return facts;
   const today = instant.toISOString().slice(0, 10);
-  return {
-    ...facts,
-    ...inTimeZone(facts.timeZone, () => hoursOf(facts, today)),
-  };
+  // Wall-clock hours come out right in a zone whose clocks never change.
+  const zone = FOLLOWS_THE_SUN.test(facts.hoursText) ? facts.timeZone : "UTC";
+  return { ...facts, ...quietlyInZone(zone, () => hoursOf(facts, today)) };
 };
