@@ -2,20 +2,20 @@
 create extension if not exists cube;
 
 -- Meters from the earth's centre: no seam at the antimeridian or the poles.
+-- It is a micrometre thick because cube splits pages of bare points badly: a row of them along
+-- one street would cost several index pages each.
 create function earth_point(lat float8, lng float8) returns cube
 immutable parallel safe
-return cube(array[
+return cube_enlarge(cube(array[
   6371008.7714 * cos(radians(lat)) * cos(radians(lng)),
   6371008.7714 * cos(radians(lat)) * sin(radians(lng)),
   6371008.7714 * sin(radians(lat))
-]);
+]), 0.5e-6, 3);
 
--- A fourth axis on which each tenth of a star below five is 20 km, more than any search radius.
--- "Nearest first" then means "best rated, then nearest", and an index can answer it.
--- The axis has a thickness because GiST chooses pages by volume.
-create function rated_point(point cube, rating float8) returns cube
+-- One bit for each label. Labels share bits, so a mask can only rule a venue out, but it does so quickly.
+create function label_mask(labels text[]) returns bigint
 immutable parallel safe
-return cube(point, (5 - coalesce(rating, 0)) * 200000, (5 - coalesce(rating, 0)) * 200000 + 1000);
+return (select coalesce(bit_or(1::bigint << (hashtext(label) & 63)), 0) from unnest(labels) as label);
 
 create table cities (
   id integer primary key generated always as identity,
@@ -61,20 +61,18 @@ create table venues (
   price_level smallint check (price_level between 1 and 4),
   atmosphere text[] not null,
   tags text[] not null,
-  only_diet text,
-  confirmed_by_diners text[] not null,
   external_rating float8,
   external_rating_count integer,
-  external_source text,
-  opening_hours jsonb,
-  photo_refs jsonb not null,
-  photo_credits jsonb not null,
-  credits jsonb not null,
   phone text,
-  website text,
   tax_number text,
   receipt_names text[] not null,
   fetched_at timestamptz not null,
+  -- Most of the venue as the API gives it. One value reads faster than thirty.
+  card json not null,
+
+  -- A strip of latitude, about 280 m wide.
+  band integer not null generated always as (floor(lat * 400)) stored,
+  labels bigint not null generated always as (label_mask(cuisine || tags || atmosphere)) stored,
   search_text text not null,
   -- opening_hours on the venue's clock: minutes since Monday, then minutes since 1970.
   open_weekly int4multirange,
@@ -86,21 +84,14 @@ create table venues (
   perk text
 );
 
--- Each holds what its searches filter on, so that only a page's own rows are read from the table.
-create index venues_by_distance on venues using gist (point)
-  include (key, kind, cuisine, price_level, atmosphere, tags, app_rating, external_rating, lat, lng,
-    search_text, time_zone, open_weekly, exception_days, open_exceptionally)
+-- A circle is a run of longitudes in each of a few bands. The index holds all that a search
+-- filters and sorts on, so that only a page's own rows are read from the table.
+create index venues_by_band on venues (band, lng)
+  include (key, labels, lat, point, price_level, app_rating, external_rating, kind, cuisine, atmosphere,
+    tags, search_text, time_zone, open_weekly, exception_days, open_exceptionally)
   where listed;
 
-create index venues_by_app_rating on venues using gist (rated_point(point, app_rating))
-  include (key, kind, cuisine, price_level, atmosphere, tags, app_rating, point)
-  where listed;
-
-create index venues_by_external_rating on venues using gist (rated_point(point, external_rating))
-  include (key, kind, cuisine, price_level, atmosphere, tags, external_rating, point)
-  where listed;
-
-create index venues_unlisted on venues using gist (point) where not listed;
+create index on venues using gist (point);
 
 create table venue_facts (
   source text not null check (source in ('import', 'provider', 'diners', 'editors')),

@@ -4,7 +4,7 @@ import {
 } from "@morselway/rules/venues/vocabulary";
 import timeZoneAt from "@photostructure/tz-lookup";
 
-const OSM_CREDIT = {
+export const OSM_CREDIT = {
   text: "© OpenStreetMap contributors",
   url: "https://www.openstreetmap.org/copyright",
 };

@@ -1,44 +1,65 @@
-import { EARTH_RADIUS_METERS } from "@morselway/rules/geo";
-import { RADIUS_KM } from "@morselway/rules/venues/vocabulary";
+import { EARTH_RADIUS_METERS, toRadians } from "@morselway/rules/geo";
 import { isOpenAt } from "./openSql.js";
+import { once } from "./queryWith.js";
 import { holdsWords } from "./searchText.js";
 
-/** Runs the SQL that `write` returns. Its argument turns a value into a placeholder. */
-export const queryWith = (db, write) => {
-  const values = [];
-  const text = write((value) => `$${values.push(value)}`);
-  return db.rows(text, values);
+// As in the `band` column.
+const BANDS_PER_DEGREE = 400;
+
+export const KM_PER_DEGREE = toRadians(EARTH_RADIUS_METERS) / 1000;
+
+const isInBox = ({ lat, lng, radiusKm }, bind) => {
+  const reach = radiusKm / KM_PER_DEGREE;
+  const [first, last] = [lat - reach, lat + reach].map((edge) =>
+    Math.floor(edge * BANDS_PER_DEGREE),
+  );
+  const bands = Array.from(
+    { length: last - first + 1 },
+    (_, index) => first + index,
+  );
+
+  const spread =
+    Math.asin(Math.sin(toRadians(reach)) / Math.cos(toRadians(lat))) /
+    toRadians(1);
+  // A circle over a pole or the antimeridian takes its bands whole.
+  const [west, east] =
+    Math.abs(lng) + spread < 180 ? [lng - spread, lng + spread] : [-180, 180];
+  return `band = any(${once(`${bind(bands)}::int[]`)}::int[])
+    and lng between ${once(`${bind(west)}::float8`)} and ${once(`${bind(east)}::float8`)}`;
 };
 
-/** SQL for a circle: its centre, the box around it, and its radius as a straight line through the earth. */
-export const circleOf = ({ lat, lng, radiusKm = RADIUS_KM.default }, bind) => {
+/** SQL: meters to a point in a straight line through the earth, which orders as distance on it does. */
+export const chordTo = ({ lat, lng }, bind) =>
+  `(point <-> ${once(`earth_point(${bind(lat)}, ${bind(lng)})`)})`;
+
+export const isInside = (circle, bind) => {
   const diameter = 2 * EARTH_RADIUS_METERS;
-  const centre = `earth_point(${bind(lat)}, ${bind(lng)})`;
-  const chord = `${bind(diameter * Math.sin((radiusKm * 1000) / diameter))}::float8`;
-  return { centre, chord, box: `cube_enlarge(${centre}, ${chord}, 3)` };
+  const chord = diameter * Math.sin((circle.radiusKm * 1000) / diameter);
+  return `${chordTo(circle, bind)} <= ${bind(chord)}`;
 };
 
-/** SQL conditions for the filters: AND across groups, OR within one. */
-export const filtersOf = (query, now, bind) => {
-  const { cuisine, budget, atmosphere, tags, matchAll, kinds, q } = query;
+/** SQL: the venue is in the query's circle and passes its filters: AND across groups, OR within one. */
+export const isMatch = (query, now, bind) => {
+  const { budget, matchAll, kinds, q } = query;
   const openAt = query.openAt ?? (query.openNow && now());
-  return [
-    "listed",
+  const groups = ["cuisine", "tags", "atmosphere"]
+    .filter((group) => query[group]?.length)
+    .map((group) => [group, bind(query[group])]);
+
+  const cheapestFirst = [
+    ...groups.map(
+      ([, wanted]) => `labels & ${once(`label_mask(${wanted})`)} <> 0`,
+    ),
     budget?.length && `price_level = any(${bind(budget)})`,
+    isInside(query, bind),
     kinds?.length && `kind = any(${bind(kinds)})`,
-    cuisine?.length && `cuisine && ${bind(cuisine)}`,
-    atmosphere?.length && `atmosphere && ${bind(atmosphere)}`,
-    tags?.length && `tags ${matchAll ? "@>" : "&&"} ${bind(tags)}`,
+    ...groups.map(
+      ([group, wanted]) =>
+        `${group} ${matchAll && group === "tags" ? "@>" : "&&"} ${wanted}`,
+    ),
     q && holdsWords(q, bind),
     openAt && isOpenAt(new Date(openAt), query, bind),
-  ].filter(Boolean);
+  ];
+  // As one expression, the planner keeps their order.
+  return `listed and ${isInBox(query, bind)} and (${cheapestFirst.filter(Boolean).join(" and ")}) is true`;
 };
-
-export const isInside = ({ centre, chord, box }) =>
-  `point <@ ${box} and point <-> ${centre} <= ${chord}`;
-
-/** SQL: the venue is in the query's circle and passes its filters. */
-export const isMatch = (query, now, bind) =>
-  [isInside(circleOf(query, bind)), ...filtersOf(query, now, bind)].join(
-    " and ",
-  );

@@ -1,7 +1,9 @@
 import { distanceMeters } from "@morselway/rules/geo";
+import { RADIUS_KM } from "@morselway/rules/venues/vocabulary";
 import * as z from "zod";
 import { readCursor, toPage } from "../database/cursor.js";
-import { circleOf, filtersOf, isInside, queryWith } from "./matchSql.js";
+import { chordTo, isMatch } from "./matchSql.js";
+import { once, queryWith } from "./queryWith.js";
 import { PUBLIC_COLUMNS, toVenue } from "./read.js";
 
 const RATING_COLUMNS = {
@@ -9,77 +11,69 @@ const RATING_COLUMNS = {
   externalRating: "external_rating",
 };
 
-const sortKey = z.tuple([z.int().min(0).max(2), z.number().min(0), z.int()]);
+const INNER_CIRCLES_KM = [0.16, 0.65, 2.5];
 
-/** All preferences matched, some matched, the rest. */
-const tiersFor = (prefer) => {
-  if (prefer.length === 0) return [() => "true"];
-  const all = (bind) => `tags @> ${bind(prefer)}`;
-  const any = (bind) => `tags && ${bind(prefer)}`;
-  const some = (bind) => `${any(bind)} and not ${all(bind)}`;
-  const none = (bind) => `not ${any(bind)}`;
-  return prefer.length === 1 ? [all, none] : [all, some, none];
+const sortKey = z.tuple([z.number(), z.number(), z.int()]);
+
+/** SQL: what sorts before distance. It is 0 with every preference matched and, if stars count, all five. */
+const shortfallOf = ({ prefer, sort }, bind) => {
+  const stars = RATING_COLUMNS[sort]
+    ? `5 - coalesce(${RATING_COLUMNS[sort]}, 0)`
+    : "0::float8";
+  if (!prefer?.length) return stars;
+  const wanted = bind(prefer);
+  return `${stars} + case when labels & ${once(`label_mask(${wanted})`)} = 0 then 20
+    when tags @> ${wanted} then 0 when tags && ${wanted} then 10 else 20 end`;
 };
 
-/** Every sort is "nearest first" in some index: see `rated_point` in the migration. */
-const orderOf = ({ sort, q }, circle) => {
-  const { centre, chord, box } = circle;
-  const rating = RATING_COLUMNS[sort];
-  if (!rating) return { rank: `point <-> ${centre}`, inside: isInside(circle) };
-
-  const rated = `rated_point(point, ${rating})`;
-  const rank = `${rated} <-> ${centre}`;
-  // Only the distance index holds the words, and "+ 0" keeps a search off the others.
-  if (q) return { rank: `(${rank}) + 0`, inside: isInside(circle) };
-  return {
-    rank,
-    inside: `${rated} <@ cube(${box}, 0, 'infinity') and point <-> ${centre} <= ${chord}`,
-  };
-};
-
-const readTier = ({ db, now }, query, { isInTier, after, count }) =>
-  queryWith(db, (bind) => {
-    const { rank, inside } = orderOf(query, circleOf(query, bind));
-    const conditions = [inside, isInTier(bind), ...filtersOf(query, now, bind)];
-    if (after) conditions.push(`(${rank}, key) > (${after.map(bind)})`);
-    const limit = bind(count);
-    return `select rank, key, ${PUBLIC_COLUMNS}
-      from (select key, ${rank} as rank from venues where ${conditions.join(" and ")}
-            order by rank fetch first ${limit} rows with ties) as page
+const readBest = ({ db, now }, query, after) =>
+  queryWith(
+    db,
+    (bind) => `select shortfall, chord, key, ${PUBLIC_COLUMNS} from (
+        select * from (
+          select ${shortfallOf(query, bind)} as shortfall, ${chordTo(query, bind)} as chord, key
+          from venues where ${isMatch(query, now, bind)} offset 0) as match
+        ${after ? `where (shortfall, chord, key) > (${after.map(bind)})` : ""}
+        order by shortfall, chord, key limit ${once(`${bind(query.limit + 1)}::int`)}) as best
       join venues using (key)
-      order by rank, key limit ${limit}`;
-  });
+      order by shortfall, chord, key`,
+  );
+
+// In a crowded place a small circle often holds a full page that nothing further out could beat.
+const readOutwards = async (context, query, after) => {
+  const [shortfall, chord] = after ?? [0, 0];
+  const isWorthTrying = (km) =>
+    !RATING_COLUMNS[query.sort] &&
+    shortfall === 0 &&
+    chord < km * 1000 &&
+    km * 3 <= query.radiusKm;
+  for (const radiusKm of INNER_CIRCLES_KM.filter(isWorthTrying)) {
+    const rows = await readBest(context, { ...query, radiusKm }, after);
+    if (rows[query.limit]?.shortfall === 0) return rows;
+  }
+  return readBest(context, query, after);
+};
 
 /** A page of venues, `{venues, next}`, for a `nearbyQuery`. It also takes `openAt`, an instant. */
-export const findNearby = async (context, query) => {
-  const { prefer = [], limit = 20, cursor } = query;
-  const [firstTier, ...position] = readCursor(cursor, sortKey) ?? [0];
-  const tiers = tiersFor([...new Set(prefer)]);
-
-  const found = [];
-  for (
-    let tier = firstTier;
-    tier < tiers.length && found.length <= limit;
-    tier += 1
-  ) {
-    const rows = await readTier(context, query, {
-      isInTier: tiers[tier],
-      after: cursor && tier === firstTier ? position : null,
-      count: limit + 1 - found.length,
-    });
-    found.push(
-      ...rows.map(({ rank, key, ...row }) => ({
-        row,
-        sortKey: [tier, rank, key],
-      })),
-    );
-  }
-
-  const { rows, next } = toPage(found, limit, (last) => last.sortKey);
+export const findNearby = async (
+  context,
+  { radiusKm = RADIUS_KM.default, limit = 20, cursor, ...query },
+) => {
+  const best = await readOutwards(
+    context,
+    { ...query, radiusKm, limit },
+    readCursor(cursor, sortKey),
+  );
+  const { rows, next } = toPage(best, limit, (last) => [
+    last.shortfall,
+    last.chord,
+    last.key,
+  ]);
   const instant = context.now();
-  const venues = rows.map(({ row }) => ({
-    ...toVenue(row, instant),
-    distanceMeters: Math.round(distanceMeters(query, row)),
-  }));
+  const venues = rows.map(({ shortfall, chord, key, ...row }) =>
+    Object.assign(toVenue(row, instant), {
+      distanceMeters: Math.round(distanceMeters(query, row)),
+    }),
+  );
   return { venues, next };
 };

@@ -1,9 +1,9 @@
-import { EARTH_RADIUS_METERS, toRadians } from "@morselway/rules/geo";
-import { circleOf, isInside, isMatch, queryWith } from "./matchSql.js";
+import { toRadians } from "@morselway/rules/geo";
+import { isInside, isMatch, KM_PER_DEGREE } from "./matchSql.js";
+import { queryWith } from "./queryWith.js";
 
 const MAX_MAP_POINTS = 1000;
 const CELLS_PER_RADIUS = 8;
-const KM_PER_DEGREE = toRadians(EARTH_RADIUS_METERS) / 1000;
 
 export const countMatches = async ({ db, now }, query) => {
   const [total] = await queryWith(
@@ -31,9 +31,7 @@ export const mapMatches = async ({ db, now }, query) => {
     [
       isMatch(query, now, bind),
       viewKm
-        ? isInside(
-            circleOf({ lat: viewLat, lng: viewLng, radiusKm: viewKm }, bind),
-          )
+        ? isInside({ lat: viewLat, lng: viewLng, radiusKm: viewKm }, bind)
         : "true",
     ].join(" and ");
 

@@ -1,17 +1,14 @@
 import { Refusal } from "../errors.js";
 import { utcOffsetsOf } from "./utcOffsets.js";
 
-export const PUBLIC_COLUMNS = `id, name, lat, lng, kind, status, address, district, city, country,
-  cuisine, price_level, atmosphere, tags, only_diet, confirmed_by_diners, external_rating,
-  external_rating_count, external_source, app_rating, verified_count, opening_hours, time_zone,
-  photo_refs, photo_credits, credits, phone, website, perk, fetched_at`;
+export const PUBLIC_COLUMNS =
+  "id, lat, lng, card, external_rating, external_rating_count, app_rating, verified_count, perk";
 
 /** A row of PUBLIC_COLUMNS as the API's venue. */
-export const toVenue = (row, instant) => ({
-  ...row,
-  utcOffsets: utcOffsetsOf(row.timeZone, instant),
-  fetchedAt: row.fetchedAt.toISOString(),
-});
+export const toVenue = ({ card, ...columns }, instant) =>
+  Object.assign(card, columns, {
+    utcOffsets: utcOffsetsOf(card.timeZone, instant),
+  });
 
 /** In the order asked for, closed ones included. Unknown ids are left out. */
 export const readVenues = async ({ db, now }, ids) => {

@@ -6,8 +6,25 @@ import { toSearchText } from "./searchText.js";
 const snakeCase = (name) =>
   name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-const withSearchColumns = (venue) => ({
-  ...venue,
+const words = (text) => text.split(/\s+/);
+
+const PUBLIC_AND_QUERIED = words(`name kind status address district city country
+  timeZone cuisine priceLevel atmosphere tags phone fetchedAt`);
+const ONLY_IN_CARD = words(
+  "onlyDiet confirmedByDiners externalSource openingHours photoRefs photoCredits credits website",
+);
+const ONLY_IN_COLUMNS = words(
+  "id lat lng listed externalRating externalRatingCount taxNumber receiptNames",
+);
+
+const pick = (venue, fields) =>
+  Object.fromEntries(
+    [...PUBLIC_AND_QUERIED, ...fields].map((field) => [field, venue[field]]),
+  );
+
+const toRow = (venue) => ({
+  ...pick(venue, ONLY_IN_COLUMNS),
+  card: pick(venue, ONLY_IN_CARD),
   ...toOpenColumns(venue),
   searchText: toSearchText([
     venue.name,
@@ -21,7 +38,7 @@ const withSearchColumns = (venue) => ({
 /** Inserts or replaces built venues. */
 export const saveVenues = async (db, venues) => {
   if (venues.length === 0) return;
-  const rows = venues.map(withSearchColumns);
+  const rows = venues.map(toRow);
   const fields = Object.keys(rows[0]);
   const columns = fields.map(snakeCase);
   const records = rows.map((row) =>
