@@ -50,7 +50,9 @@ export const toRoutes = async (context, user, rows) => {
   );
 };
 
-export const findReadable = async (db, user, { id, slug }) => {
+export const findReadable = async (db, user, { id, slug: given }) => {
+  // A link pasted into a sentence often arrives with its full stop or bracket.
+  const slug = given?.replace(/\W/g, "");
   const row = await (id ? findRouteById(db, id) : findRouteBySlug(db, slug));
   if (!row || !canRead(user, row, slug)) throw routeNotFound();
   return row;
