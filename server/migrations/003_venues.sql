@@ -86,10 +86,9 @@ create table venues (
 
 -- A circle is a run of longitudes in each of a few bands. The index holds all that a search
 -- filters and sorts on, so that only a page's own rows are read from the table.
-create index venues_by_band on venues (band, lng)
+create index venues_by_band on venues (listed, band, lng)
   include (key, labels, lat, point, price_level, app_rating, external_rating, kind, cuisine, atmosphere,
-    tags, search_text, time_zone, open_weekly, exception_days, open_exceptionally)
-  where listed;
+    tags, search_text, time_zone, open_weekly, exception_days, open_exceptionally);
 
 create index on venues using gist (point);
 

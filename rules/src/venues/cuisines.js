@@ -1,7 +1,7 @@
 import { fold } from "../fold.js";
 import { CUISINE_WORDS } from "./cuisineWords.js";
 
-const MAX_CUISINES = 8;
+export const MAX_CUISINES = 8;
 
 /** Id → label. */
 export const CUISINES = Object.fromEntries(

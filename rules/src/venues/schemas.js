@@ -20,6 +20,7 @@ import {
 const idIn = (vocabulary, error) => z.enum(Object.keys(vocabulary), { error });
 
 export const venueId = z.string().min(1).max(300);
+export const venueParams = z.object({ id: venueId });
 export const cuisine = idIn(CUISINES, "That isn't a cuisine we know.");
 export const preferenceTag = idIn(PREFERENCE_TAGS);
 export const atmosphere = idIn(ATMOSPHERES);

@@ -1,5 +1,6 @@
 import { tidyCuisines } from "@morselway/rules/venues/cuisines";
 import { KINDS } from "@morselway/rules/venues/vocabulary";
+import { toWebsite } from "../venues/website.js";
 
 const MAX_TAG_LENGTH = 255;
 
@@ -85,14 +86,6 @@ const addressOf = (tags, country) => {
     .join(", ");
 };
 
-const websiteOf = (tags) => {
-  const [given] = listOf(tags.website ?? tags["contact:website"] ?? tags.url);
-  const url =
-    given &&
-    URL.parse(/^https?:\/\//i.test(given) ? given : `https://${given}`);
-  return url?.hostname.includes(".") && !url.username ? url.href : null;
-};
-
 const labelsOf = (tags, kind) => {
   const menu = wordOf(tags.cuisine).replace(/[ _]/g, "").split(/[;,]/);
   // Some mappers put diets and "fine_dining" among the cuisines.
@@ -131,7 +124,9 @@ export const factsFromTags = (tags, country) => {
     phone: listOf(
       tags.phone ?? tags["contact:phone"] ?? tags["contact:mobile"],
     )[0],
-    website: websiteOf(tags),
+    website: toWebsite(
+      listOf(tags.website ?? tags["contact:website"] ?? tags.url)[0],
+    ),
     taxNumber: listOf(tags["ref:vatin"])[0],
     receiptNames: listOf(tags.official_name),
   };

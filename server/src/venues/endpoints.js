@@ -1,5 +1,4 @@
 import * as schemas from "@morselway/rules/venues/schemas";
-import * as z from "zod";
 import { findNearby } from "./nearby.js";
 import { countCuisines, countMatches, mapMatches } from "./overview.js";
 import { readVenue } from "./read.js";
@@ -40,7 +39,7 @@ export const venueEndpoints = (api, context) => {
       config: { access: "guest" },
       schema: {
         summary: "One venue, even if it has closed",
-        params: z.object({ id: schemas.venueId }),
+        params: schemas.venueParams,
         response: { 200: schemas.venue },
       },
     },

@@ -1,3 +1,4 @@
+import { editorEndpoints } from "./editorEndpoints.js";
 import { venueEndpoints } from "./endpoints.js";
 
-export default { endpoints: [venueEndpoints] };
+export default { endpoints: [venueEndpoints, editorEndpoints] };

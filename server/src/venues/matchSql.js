@@ -60,6 +60,7 @@ export const isMatch = (query, now, bind) => {
     q && holdsWords(q, bind),
     openAt && isOpenAt(new Date(openAt), query, bind),
   ];
+  const isShown = query.withClosed ? "listed = any('{true,false}')" : "listed";
   // As one expression, the planner keeps their order.
-  return `listed and ${isInBox(query, bind)} and (${cheapestFirst.filter(Boolean).join(" and ")}) is true`;
+  return `${isShown} and ${isInBox(query, bind)} and (${cheapestFirst.filter(Boolean).join(" and ")}) is true`;
 };

@@ -5,4 +5,8 @@ export default {
   "GET /venues/map": "everyone",
   "GET /venues/:id": "everyone",
   "GET /districts": "everyone",
+  "GET /editor/venues": "editor",
+  "POST /editor/venues": "editor",
+  "GET /editor/venues/:id": "editor",
+  "PATCH /editor/venues/:id": "editor",
 };
