@@ -1,6 +1,12 @@
-import { explainConnectionFailure } from "@morselway/server/database/connectionAdvice";
+import {
+  asAdmin,
+  explainConnectionFailure,
+} from "@morselway/server/database/connectionAdvice";
+import { SetupError } from "@morselway/server/errors";
 import pg from "pg";
 import { databaseAddress } from "./address.js";
+
+const NOT_PERMITTED = "42501";
 
 const onServer = async (sql, values) => {
   const connectionString = databaseAddress("postgres");
@@ -10,6 +16,11 @@ const onServer = async (sql, values) => {
   });
   try {
     return await client.query(sql, values);
+  } catch (error) {
+    if (error.code !== NOT_PERMITTED) throw error;
+    throw new SetupError(
+      `The role "${client.user}" may not create databases. Allow it:\n  ${asAdmin(`alter role ${client.user} createdb`)}`,
+    );
   } finally {
     await client.end();
   }

@@ -13,3 +13,9 @@ export const appPaths = {
   venue: (id) => `/places/${encodeURIComponent(id)}`,
   route: (slug) => `/routes/shared/${encodeURIComponent(slug)}`,
 };
+
+/** Where a shared link leads in the app. Any other path stays as it is. */
+export const toAppPath = (path) => {
+  const [, kind, rest] = /^\/?(venue|route)\/(.+)$/.exec(path) ?? [];
+  return kind ? appPaths[kind]("") + rest : path;
+};

@@ -1,7 +1,7 @@
 import pg from "pg";
 import { SetupError } from "../errors.js";
 
-const asAdmin = (sql) => `sudo -u postgres psql -c "${sql}"`;
+export const asAdmin = (sql) => `sudo -u postgres psql -c "${sql}"`;
 
 /** Turns a failed connection into one short message with a line to paste. */
 export const explainConnectionFailure = (error, connectionString) => {

@@ -4,7 +4,7 @@ const mapboxStyle = (style, token) =>
 export const mapboxTiles = (token) => ({
   light: mapboxStyle("streets-v12", token),
   dark: mapboxStyle("dark-v11", token),
-  showsMapboxLogo: true,
+
   credits: [
     { text: "© Mapbox", url: "https://www.mapbox.com/about/maps/" },
     { text: "© OpenStreetMap", url: "https://www.openstreetmap.org/copyright" },

@@ -1,0 +1,3 @@
+const FavouriteButton = () => null;
+
+export default FavouriteButton;

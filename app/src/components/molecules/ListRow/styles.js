@@ -1,0 +1,10 @@
+import createStyles from "../../../theme/createStyles";
+
+export default createStyles(({ size, touch }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: size(11),
+    minHeight: touch,
+  },
+}));

@@ -1,0 +1,5 @@
+import createStyles from "../../../theme/createStyles";
+
+export default createStyles(({ touch }) => ({
+  slider: { flex: 1, height: touch },
+}));

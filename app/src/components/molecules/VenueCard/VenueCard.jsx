@@ -1,0 +1,81 @@
+import { describeOpenState } from "@morselway/rules/venues/hoursText";
+import { memo } from "react";
+import { View } from "react-native";
+import useNow from "../../../utils/useNow";
+import useOpenVenue from "../../../utils/useOpenVenue";
+import useVenueFacts from "../../../utils/useVenueFacts";
+import Card from "../../atoms/Card/Card";
+import Pill from "../../atoms/Pill/Pill";
+import Row from "../../atoms/Row/Row";
+import Stack from "../../atoms/Stack/Stack";
+import Text from "../../atoms/Text/Text";
+import FavouriteButton from "../FavouriteButton/FavouriteButton";
+import VenuePicture from "../VenuePicture/VenuePicture";
+import VenuePills from "../VenuePills/VenuePills";
+import Ratings from "./Ratings";
+import useStyles from "./styles";
+
+const OpenState = ({ venue }) => {
+  const { state, label, detail } = describeOpenState(venue, useNow());
+  if (state === "open") {
+    return (
+      <Text variant="small" tone="verified" bold>
+        Open
+      </Text>
+    );
+  }
+  const isShutDown = venue.status !== "open";
+  return (
+    <Text
+      variant="small"
+      tone={isShutDown ? "danger" : "muted"}
+      bold={isShutDown}
+    >
+      {detail?.replace("opens", "Opens") ?? label}
+    </Text>
+  );
+};
+
+/** A `venue` in a list. A tap opens it; a `note` says why it is there, and a `badge` joins its pills. */
+const VenueCard = ({ venue, note, badge }) => {
+  const styles = useStyles();
+  const openVenue = useOpenVenue();
+  const facts = useVenueFacts(venue);
+  return (
+    <View style={styles.fill}>
+      <Card
+        edge
+        testID="venue-card"
+        onPress={() => openVenue(venue)}
+        style={styles.fill}
+      >
+        <Row gap={10} style={styles.top}>
+          <VenuePicture venue={venue} />
+          <Stack gap={5} grow>
+            <View style={styles.besideHeart}>
+              <Text variant="heading" numberOfLines={2}>
+                {venue.name}
+              </Text>
+              <Text variant="small" tone="muted">
+                {facts} · <OpenState venue={venue} />
+              </Text>
+            </View>
+            <VenuePills venue={venue} most={venue.perk ? 1 : 2}>
+              {venue.perk && (
+                <Pill title={venue.perk} icon="gift-outline" tone="perk" />
+              )}
+              {badge}
+            </VenuePills>
+          </Stack>
+        </Row>
+        {Boolean(note) && <Text variant="small">{note}</Text>}
+        <Ratings venue={venue} />
+      </Card>
+      <View style={styles.heart}>
+        <FavouriteButton venue={venue} />
+      </View>
+    </View>
+  );
+};
+
+export default memo(VenueCard);

@@ -1,0 +1,5 @@
+import createStyles from "../../../theme/createStyles";
+
+export default createStyles(() => ({
+  tile: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+}));

@@ -1,0 +1,58 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider, useSelector } from "react-redux";
+import Toasts from "./components/molecules/Toasts/Toasts";
+import Navigation from "./navigation/Navigation";
+import { selectAppearance } from "./store/account/appearance";
+import createHttpClient from "./store/createHttpClient";
+import openStore from "./store/openStore";
+import ThemeProvider from "./theme/ThemeProvider";
+import { ServicesContext } from "./utils/services";
+
+const Shell = () => (
+  <ThemeProvider appearance={useSelector(selectAppearance)}>
+    <StatusBar style="light" />
+    <Navigation onReady={SplashScreen.hide} />
+    <Toasts />
+  </ThemeProvider>
+);
+
+/** Builds the root component around the services it is handed: `{serverUrl, location, push}`. */
+const createApp = ({
+  serverUrl,
+  http = createHttpClient(serverUrl),
+  ...others
+}) => {
+  const services = { serverUrl, http, ...others };
+  SplashScreen.preventAutoHideAsync();
+  Ionicons.loadFont();
+
+  const App = () => {
+    const [store, setStore] = useState(null);
+    useEffect(() => {
+      const opening = openStore(services);
+      opening.then((opened) => setStore(opened.store));
+      return () => void opening.then((opened) => opened.close());
+    }, []);
+
+    if (!store) return null;
+    return (
+      <ServicesContext value={services}>
+        <Provider store={store}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <Shell />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </Provider>
+      </ServicesContext>
+    );
+  };
+  return App;
+};
+
+export default createApp;

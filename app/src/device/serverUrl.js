@@ -1,0 +1,3 @@
+import Constants from "expo-constants";
+
+export default Constants.expoConfig.extra.serverUrl;

@@ -1,0 +1,9 @@
+import { Platform, Share } from "react-native";
+
+// Android drops `url`, so there the link rides in the message.
+export const shareLink = ({ title, url }) =>
+  Share.share(
+    Platform.OS === "ios"
+      ? { message: title, url }
+      : { title, message: `${title}\n${url}` },
+  );

@@ -1,0 +1,85 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useDispatch, useSelector } from "react-redux";
+import CardList from "../../../components/molecules/CardList/CardList";
+import DistrictList from "../../../components/molecules/DistrictList/DistrictList";
+import Notice from "../../../components/molecules/Notice/Notice";
+import VenueCard from "../../../components/molecules/VenueCard/VenueCard";
+import { loadedRows } from "../../../store/api";
+import { filtersChanged, selectSearch } from "../../../store/discovery/filters";
+import { locate } from "../../../store/discovery/place";
+import {
+  useDistrictsQuery,
+  useNearbyInfiniteQuery,
+} from "../../../store/discovery/venuesApi";
+import { selectViewedVenues } from "../../../store/discovery/viewed";
+import NothingFound from "./NothingFound";
+
+const ROOM_FOR_TOGGLE = 64;
+const DISTRICTS_OFFERED = 3;
+
+const sectionFor = (preferred, venue) => {
+  const matched = preferred.filter((tag) => venue.tags.includes(tag)).length;
+  if (preferred.length === 0) return null;
+  if (matched === 0) return "More nearby";
+  return matched === preferred.length
+    ? "Matches your preferences"
+    : "Matches some of your preferences";
+};
+
+const ResultList = ({ notice }) => {
+  const dispatch = useDispatch();
+  const search = useSelector(selectSearch);
+  const query = useNearbyInfiniteQuery(search);
+  const hasFailed = query.isError && !query.currentData;
+  const fallback = useSelector((state) =>
+    hasFailed ? selectViewedVenues(state) : null,
+  );
+  const { q, lat, lng } = search;
+  const districts =
+    useDistrictsQuery(q.trim().length > 2 ? { q, lat, lng } : skipToken)
+      .currentData ?? [];
+
+  const above = [
+    notice && <Notice key="notice" text={notice} />,
+    fallback?.length > 0 && (
+      <Notice
+        key="failure"
+        icon="cloud-offline-outline"
+        text="Nearby places didn't load."
+        action={{ title: "Try again", onPress: () => query.refetch() }}
+      />
+    ),
+    districts.length > 0 && (
+      <DistrictList
+        key="districts"
+        districts={districts.slice(0, DISTRICTS_OFFERED)}
+        onChosen={() => dispatch(filtersChanged({ q: "" }))}
+      />
+    ),
+  ].filter(Boolean);
+
+  const refresh = () => {
+    dispatch(locate({ ask: false }));
+    return query.refetch({ refetchCachedPages: false });
+  };
+
+  return (
+    <CardList
+      // A new search starts at the top.
+      key={JSON.stringify(search)}
+      testID="results"
+      query={query}
+      items={fallback ?? loadedRows(query, "venues")}
+      renderItem={(venue) => <VenueCard venue={venue} />}
+      sectionOf={(venue) =>
+        fallback ? "Recently viewed" : sectionFor(search.prefer, venue)
+      }
+      header={above.length > 0 ? above : null}
+      empty={districts.length > 0 ? null : <NothingFound />}
+      onRefresh={refresh}
+      endRoom={ROOM_FOR_TOGGLE}
+    />
+  );
+};
+
+export default ResultList;

@@ -1,0 +1,20 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+import { onboardingFinished } from "../../../store/discovery/place";
+import LocationStep from "./LocationStep";
+import PreferencesStep from "./PreferencesStep";
+
+const STEPS = [LocationStep, PreferencesStep];
+
+const Onboarding = () => {
+  const dispatch = useDispatch();
+  const [index, setIndex] = useState(0);
+  const CurrentStep = STEPS[index];
+  const next = () =>
+    index + 1 < STEPS.length
+      ? setIndex((shown) => Math.max(shown, index + 1))
+      : dispatch(onboardingFinished());
+  return <CurrentStep step={{ number: index + 1, of: STEPS.length, next }} />;
+};
+
+export default Onboarding;

@@ -1,0 +1,3 @@
+const Reviews = () => null;
+
+export default Reviews;
