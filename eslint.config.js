@@ -34,6 +34,8 @@ export default defineConfig([
       "import/ignore": ["node_modules"],
     },
     rules: {
+      // Only EXPO_PUBLIC_ variables are inlined, and we have none.
+      "expo/no-env-var-destructuring": "off",
       "func-style": ["error", "expression"],
       "import-sort/imports": [
         "error",

@@ -24,7 +24,7 @@ export const TEST_SETTINGS = {
 const LONG_AGO = new Date("2020-01-01");
 
 /**
- * The real server on a database of its own. Mail lands in `mails` unless `services` has a mailer.
+ * The real server on a database of its own. Mail lands in `mails` unless there is an SMTP_URL.
  * With a DATABASE_URL in `settings` it joins that database, as a second process would.
  */
 export const startTestServer = async ({
@@ -51,7 +51,7 @@ export const startTestServer = async ({
     settings,
     services: {
       ...openServices(settings),
-      mailer,
+      ...(!given.SMTP_URL && { mailer }),
       now: clock.now,
       ...services,
     },

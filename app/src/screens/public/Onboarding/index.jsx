@@ -3,8 +3,9 @@ import { useDispatch } from "react-redux";
 import { onboardingFinished } from "../../../store/discovery/place";
 import LocationStep from "./LocationStep";
 import PreferencesStep from "./PreferencesStep";
+import SignInStep from "./SignInStep";
 
-const STEPS = [LocationStep, PreferencesStep];
+const STEPS = [LocationStep, PreferencesStep, SignInStep];
 
 const Onboarding = () => {
   const dispatch = useDispatch();
