@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import EmptyState from "../components/molecules/EmptyState/EmptyState";
 import Screen from "../components/molecules/Screen/Screen";
+import { withAccount } from "../store/account/prompt";
 import { selectUser } from "../store/account/session";
 
 /**
@@ -10,7 +10,7 @@ import { selectUser } from "../store/account/session";
  * title, icon, text: what a guest sees there, over "Sign in"
  */
 const Gate = ({ role, title, icon, text, children }) => {
-  const navigation = useNavigation();
+  const dispatch = useDispatch();
   const user = useSelector(selectUser);
   if (user && (role === "diner" || user.role === role)) return children;
 
@@ -29,7 +29,7 @@ const Gate = ({ role, title, icon, text, children }) => {
           text={text}
           action={{
             title: "Sign in",
-            onPress: () => navigation.navigate("SignIn"),
+            onPress: () => dispatch(withAccount({ reason: text })),
           }}
         />
       )}

@@ -1,5 +1,21 @@
+import startQueue from "../queue/startQueue";
+import queue from "../queue/writes";
 import appearance from "./appearance";
-import preferences from "./preferences";
-import session from "./session";
+import favourites, { favouritesEndpoint } from "./favourites";
+import followAccount from "./followAccount";
+import preferences, { preferencesEndpoint } from "./preferences";
+import prompt, { watchPrompt } from "./prompt";
+import { account, session } from "./session";
+import { restoreSession } from "./signIn";
 
-export default { slices: [session], storedSlices: [appearance, preferences] };
+export default {
+  slices: [session],
+  storedSlices: [account, appearance, favourites, preferences, prompt, queue],
+  start: async (app) => {
+    watchPrompt(app);
+    await restoreSession(app);
+    startQueue(app);
+    followAccount(app, favouritesEndpoint);
+    followAccount(app, preferencesEndpoint);
+  },
+};

@@ -1,11 +1,48 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createAction, createSlice, isAnyOf } from "@reduxjs/toolkit";
 
-const session = createSlice({
-  name: "session",
+export const signedIn = createAction("session/signedIn");
+export const sessionRenewed = createAction("session/renewed");
+export const userChanged = createAction("session/userChanged");
+
+/** The server no longer takes the token. The account's data stays, for its next sign-in. */
+export const sessionLapsed = createAction("session/lapsed");
+
+/** The account has left this device. Every slice that holds its data empties itself. */
+export const accountLeft = createAction("session/accountLeft");
+
+/** The account whose data is on this device. */
+export const account = createSlice({
+  name: "account",
   initialState: { user: null },
   reducers: {},
-  selectors: { selectUser: (state) => state.user },
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountLeft, () => ({ user: null }))
+      .addCase(userChanged, ({ user }, { payload }) => ({
+        user: user && { ...user, ...payload },
+      }))
+      .addMatcher(isAnyOf(signedIn, sessionRenewed), (state, { payload }) => ({
+        user: payload.user,
+      })),
 });
 
-export const { selectUser } = session.selectors;
-export default session;
+/** Stored in the vault, apart from everything else. */
+export const session = createSlice({
+  name: "session",
+  initialState: { token: null },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(isAnyOf(signedIn, sessionRenewed), (state, { payload }) => ({
+        token: payload.token,
+      }))
+      .addMatcher(isAnyOf(sessionLapsed, accountLeft), () => ({ token: null })),
+});
+
+export const selectToken = (state) => state.session.token;
+
+export const selectLastUser = (state) => state.account.user;
+
+/** Null for a guest. */
+export const selectUser = (state) =>
+  selectToken(state) ? selectLastUser(state) : null;

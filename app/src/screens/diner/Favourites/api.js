@@ -1,0 +1,4 @@
+import { favouritesEndpoint } from "../../../store/account/favourites";
+
+export const useFavouritesQuery = () =>
+  favouritesEndpoint.useQuery(undefined, { refetchOnMountOrArgChange: true });
