@@ -1,0 +1,1 @@
+export default { "GET /photos/:placeId/:key": "everyone" };
