@@ -10,7 +10,7 @@ const runOf = (...lists) => new RegExp(`^(?:${lists.flat().join("|")}){0,5}$`);
 const PADDING = runOf(TRIMMINGS, VENUE_TYPES);
 const DESCRIPTION = runOf(TRIMMINGS, VENUE_TYPES, MENU_WORDS);
 const GREETING =
-  /^\W*(welcome ?to|(herzlich ?)?willkommen ?(beim?|im)|bienvenue ?(chez|au))/i;
+  /^\W*(\welcome ?to|(herzlich ?)?willkommen ?(beim?|im)|bienvenue ?(chez|au))/i;
 const COMPANY_NUMBER = /(#\s*\d+|[(（][^(（]*\d[^(（]*)\W*$/;
 const SHOP_NUMBER = /\d{3,}$/;
 
