@@ -168,7 +168,9 @@ export const routePage = z.object({
 
 export const swapQuery = z.object({
   venueId,
-  arrivesAt: z.iso.datetime({ offset: true }),
+  arrivesAt: z.iso
+    .datetime({ offset: true })
+    .startsWith("2", { error: "That arrival is too far from today." }),
   stayMinutes: queryNumber(stayMinutes),
   mode: travelMode,
   prefer: queryList(preferenceTag),

@@ -47,12 +47,13 @@ export const findLeg = async (actor, from, to, mode) => {
 
 // Valhalla's matrix gives a point off the map the figures of the point before it.
 const keepOnMap = async (actor, points, mode) => {
-  if (points.length === 0) return [];
-  const found = await actor.locate({
-    ...travelling(mode),
-    locations: points.map(toLocation),
-  });
-  return points.filter((_, index) => found[index].edges?.length > 0);
+  const found = await actor
+    .locate({
+      ...travelling(mode),
+      locations: points.map(toLocation),
+    })
+    .catch(noWay);
+  return points.filter((_, index) => found?.[index].edges?.length > 0);
 };
 
 /** A function that gives the travel from one of `sources` to one of `targets`, or null. */

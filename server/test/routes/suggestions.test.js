@@ -121,3 +121,26 @@ test("Swap offers similar places that stay open, preferences first", async () =>
     ["Vegan ices", "Ices", "A café"],
   );
 });
+
+test("Swap refuses an arrival thousands of years away", async () => {
+  const { body } = await server.guest.get("/routes/swaps", {
+    venueId: "any",
+    arrivesAt: "9999-01-09T19:45:00Z",
+    stayMinutes: 30,
+    mode: "walk",
+  });
+  assert.equal(body.message, "That arrival is too far from today.");
+});
+
+test("stops at the ends of the earth are ordered by estimates", async () => {
+  const venues = [];
+  for (const place of [
+    {},
+    { lat: 90, lng: 180 },
+    { lat: 60 },
+    { lat: 0, lng: -179.999 },
+  ])
+    venues.push(await addVenue(server, place));
+  const { venueIds, estimated } = await askForOrder(venues);
+  assert.deepEqual([venueIds[1], estimated], [venues[2].id, true]);
+});

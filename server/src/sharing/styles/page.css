@@ -5,9 +5,9 @@
   --card: #fff;
   --ink: #232b55;
   --quiet: #5b6280;
-  --line: #dfe2ef;
+  --line: #d5d9e8;
   --brand: #4353d9;
-  --brand-tint: #ebedfc;
+  --brand-tint: #eceefd;
   --verified: #0a7550;
   --verified-tint: #e2f6ee;
   --perk: #7d4a00;
@@ -17,18 +17,18 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #10132a;
-    --card: #1b1f3d;
-    --ink: #eef0fb;
-    --quiet: #a9afcd;
-    --line: #333962;
-    --brand: #a3aeff;
-    --brand-tint: #282e5c;
-    --verified: #6fdcb1;
-    --verified-tint: #123a30;
-    --perk: #ffd27d;
-    --perk-tint: #3d2f10;
-    --danger: #ff93a5;
+    --page: #0f1226;
+    --card: #1a1f3a;
+    --ink: #f4f5fa;
+    --quiet: #aeb4d1;
+    --line: #3a4168;
+    --brand: #a9b3ff;
+    --brand-tint: #2a3170;
+    --verified: #6eddb1;
+    --verified-tint: #12392f;
+    --perk: #f5c96b;
+    --perk-tint: #3e3015;
+    --danger: #ff97a8;
   }
 }
 
