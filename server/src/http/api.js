@@ -4,6 +4,7 @@ import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { guardEndpoints } from "../auth/access.js";
 import { listFeatures, mergeFeatures } from "../features.js";
+import { finishHandlersOnClose } from "./finishHandlers.js";
 
 const withAccess = (endpoint) => {
   const { schema, url } = jsonSchemaTransform(endpoint);
@@ -42,6 +43,7 @@ export const serveApi = async (api, context) => {
     reply.header("cache-control", "no-store");
   });
   guardEndpoints(api, context);
+  finishHandlersOnClose(api);
 
   api.get("/health", forGuests("200 when the database answers"), async () => {
     await context.db.run("select 1");

@@ -1,5 +1,8 @@
 import helmet from "@fastify/helmet";
 
+const originsOf = (...urls) =>
+  urls.filter(Boolean).map((url) => new URL(url).origin);
+
 export const addSecurityHeaders = (http, { mapTiles, settings }) =>
   http.register(helmet, {
     contentSecurityPolicy: {
@@ -15,7 +18,7 @@ export const addSecurityHeaders = (http, { mapTiles, settings }) =>
           "'self'",
           "data:",
           "blob:",
-          ...(mapTiles ? [new URL(mapTiles.light).origin] : []),
+          ...originsOf(mapTiles?.light, mapTiles?.logoUrl),
         ],
         // The QR reader is WebAssembly.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],

@@ -11,9 +11,12 @@ export default {
         "must be a public token (pk.…), since phones receive it",
       )
       .optional(),
+    MAPBOX_LOGO_URL: z
+      .url({ protocol: /^https$/, error: "must be an https address" })
+      .optional(),
   },
-  services: ({ MAPBOX_TOKEN }) => ({
-    mapTiles: MAPBOX_TOKEN ? mapboxTiles(MAPBOX_TOKEN) : null,
+  services: (settings) => ({
+    mapTiles: settings.MAPBOX_TOKEN ? mapboxTiles(settings) : null,
   }),
   appConfig: ({ mapTiles, settings }) => ({
     mapTiles,

@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { accountLeft } from "../account/session";
 import { isVenueLoaded } from "./venuesApi";
 
 const KEPT = 50;
@@ -16,7 +17,8 @@ const viewed = createSlice({
   name: "viewed",
   initialState: {},
   reducers: { venueViewed: keep },
-  extraReducers: (builder) => builder.addMatcher(isVenueLoaded, keep),
+  extraReducers: (builder) =>
+    builder.addCase(accountLeft, () => ({})).addMatcher(isVenueLoaded, keep),
   selectors: {
     selectViewedVenue: (state, id) => state[id]?.venue,
     selectViewedVenues: createSelector([(state) => state], (state) =>

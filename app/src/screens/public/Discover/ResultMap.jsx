@@ -30,12 +30,16 @@ const Preview = ({ id }) => {
   );
 };
 
-const ClusteredMap = ({ result, places }) => {
+const ClusteredMap = ({ search, result, places }) => {
   const styles = useStyles();
   const here = useSelector(selectPosition);
   const [selected, setSelected] = useState([]);
   const [framing, setFraming] = useState({ fit: places, fitKey: 0 });
-  const { pins, placesIn, onViewChange } = useClusters(result, selected[0]);
+  const { pins, placesIn, onViewChange } = useClusters(
+    search,
+    result,
+    selected[0],
+  );
 
   const frame = (fit) => setFraming({ fit, fitKey: framing.fitKey + 1 });
   const press = (pin) => {
@@ -94,6 +98,7 @@ const ResultMap = () => {
     return (
       <ClusteredMap
         key={JSON.stringify(search)}
+        search={search}
         result={result}
         places={places}
       />

@@ -1,6 +1,9 @@
+import { distanceMeters } from "@morselway/rules/geo";
 import { countOf } from "@morselway/rules/venueWording";
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo, useState } from "react";
 import Supercluster from "supercluster";
+import { useVenueMapQuery } from "./api";
 
 const toFeature = (place) => ({
   type: "Feature",
@@ -37,9 +40,29 @@ const toPin = (
   };
 };
 
-/** The pins for the part of the map in view. The server has already grouped very dense results. */
-const useClusters = (result, selectedId) => {
+const aroundView = ({ west, south, east, north }) => {
+  const lng = (west + east) / 2;
+  const centre = {
+    lat: (south + north) / 2,
+    lng: lng - 360 * Math.round(lng / 360),
+  };
+  return {
+    viewLat: centre.lat,
+    viewLng: centre.lng,
+    viewKm: distanceMeters(centre, { lat: north, lng: east }) / 1000,
+  };
+};
+
+/** The pins for the part of the map in view. */
+const useClusters = (search, overview, selectedId) => {
   const [view, setView] = useState(null);
+  // The server groups a very dense result itself, and parts it only for the view.
+  const closer = useVenueMapQuery(
+    view && overview.clusters.length > 0
+      ? { ...search, ...aroundView(view) }
+      : skipToken,
+  );
+  const result = closer.data ?? overview;
 
   const index = useMemo(
     () =>
