@@ -26,7 +26,11 @@ const Tabs = () => {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colours.muted,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: "System",
+          fontSize: 12,
+          lineHeight: 16,
+        },
         tabBarStyle: { height: 56 + bottom },
       }}
     >

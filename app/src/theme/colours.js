@@ -37,6 +37,11 @@ const fixed = {
   white: slate[0],
   night: slate[800],
   glass: "rgba(15, 18, 38, 0.28)",
+  scrim: [
+    "rgba(10, 12, 28, 0.45)",
+    "rgba(10, 12, 28, 0.25)",
+    "rgba(10, 12, 28, 0)",
+  ],
   backdrop: "rgba(10, 12, 28, 0.6)",
   // Fills that carry white text at 4.5:1, in light and dark.
   solid: {

@@ -22,7 +22,7 @@ export const leafletPin = (pin, colours, isInteractive) => {
     background: fill,
     boxShadow: `0 1px 4px ${colours.glass}`,
     color: "white",
-    font: "700 13px system-ui, sans-serif",
+    font: "700 13px -apple-system, Roboto, Arial, sans-serif",
   });
 
   return marker([pin.lat, pin.lng], {

@@ -5,7 +5,14 @@ import { useTheme } from "../../../theme/ThemeProvider";
 const Stack = ({ gap = 12, grow, style, ...props }) => {
   const { size } = useTheme();
   return (
-    <View style={[{ gap: size(gap) }, grow && { flex: 1 }, style]} {...props} />
+    <View
+      style={[
+        { rowGap: size(gap), columnGap: size(gap) },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...props}
+    />
   );
 };
 

@@ -15,6 +15,8 @@ import VenuePills from "../VenuePills/VenuePills";
 import Ratings from "./Ratings";
 import useStyles from "./styles";
 
+const unbroken = (words) => words.replace(/ /g, "\u00a0");
+
 const OpenState = ({ venue }) => {
   const { state, label, detail } = describeOpenState(venue, useNow());
   if (state === "open") {
@@ -31,7 +33,7 @@ const OpenState = ({ venue }) => {
       tone={isShutDown ? "danger" : "muted"}
       bold={isShutDown}
     >
-      {detail?.replace("opens", "Opens") ?? label}
+      {unbroken(detail?.replace("opens", "Opens") ?? label)}
     </Text>
   );
 };
@@ -52,8 +54,12 @@ const VenueCard = ({ venue, note, badge }) => {
         <Row gap={10} style={styles.top}>
           <VenuePicture venue={venue} />
           <Stack gap={5} grow>
-            <View style={styles.besideHeart}>
-              <Text variant="heading" numberOfLines={2}>
+            <View>
+              <Text
+                variant="heading"
+                numberOfLines={2}
+                style={styles.besideHeart}
+              >
                 {venue.name}
               </Text>
               <Text variant="small" tone="muted">

@@ -53,6 +53,7 @@ const LocationStep = ({ step }) => {
   return (
     <Step
       step={step}
+      icons={["leaf", "cafe", "fish", "pizza", "wine"]}
       title="Good food, close by"
       text="Share your location to see what's around you. We use it to search, and never store it."
       footer={

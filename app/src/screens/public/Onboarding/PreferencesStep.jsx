@@ -15,6 +15,7 @@ const PreferencesStep = ({ step }) => {
   return (
     <Step
       step={step}
+      icons={["leaf", "paw", "eye", "nutrition", "happy"]}
       title="What matters to you?"
       text="Places that match come first. Nothing is ever hidden."
       footer={<Button title="Continue" onPress={step.next} />}

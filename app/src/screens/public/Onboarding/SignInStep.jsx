@@ -20,6 +20,7 @@ const SignInStep = ({ step }) => {
   return (
     <Step
       step={step}
+      icons={["receipt", "gift", "person", "heart", "trail-sign"]}
       title="Make it yours"
       text="An account is free, and needs no password. You can look around without one."
       footer={

@@ -7,8 +7,9 @@ import Text from "../../../components/atoms/Text/Text";
 import Header from "../../../components/molecules/Header/Header";
 import Screen from "../../../components/molecules/Screen/Screen";
 import useStyles from "./styles";
+import TileFan from "./TileFan";
 
-const Step = ({ step, title, text, footer, children }) => {
+const Step = ({ step, icons, title, text, footer, children }) => {
   const styles = useStyles();
   const brand = (
     <Row gap={6}>
@@ -34,6 +35,7 @@ const Step = ({ step, title, text, footer, children }) => {
       header={<Header title={brand} actions={skip} back={false} />}
       footer={footer}
     >
+      {icons && <TileFan icons={icons} />}
       <Stack gap={6} style={styles.intro}>
         <Text variant="overline" tone="brand">
           Step {step.number} of {step.of}

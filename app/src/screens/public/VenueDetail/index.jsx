@@ -13,6 +13,7 @@ import Notice from "../../../components/molecules/Notice/Notice";
 import OfflineBanner from "../../../components/molecules/OfflineBanner/OfflineBanner";
 import QueryState from "../../../components/molecules/QueryState/QueryState";
 import Screen from "../../../components/molecules/Screen/Screen";
+import { useTheme } from "../../../theme/ThemeProvider";
 import useShare from "../../../utils/useShare";
 import useVenue from "../../../utils/useVenue";
 import Credits from "./Credits";
@@ -33,10 +34,14 @@ const CLOSURES = {
 const TopBar = ({ venue, isSolid }) => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { colours } = useTheme();
   const share = useShare();
   return (
     <View style={[styles.topBar, { paddingTop: top }]}>
-      {isSolid && <Gradient style={StyleSheet.absoluteFill} />}
+      <Gradient
+        {...(!isSolid && { colours: colours.scrim, direction: "down" })}
+        style={StyleSheet.absoluteFill}
+      />
       <Row style={styles.topButtons}>
         <BackButton />
         <Text
