@@ -42,10 +42,11 @@ export const readBusiness = async (context, id) => {
 export const listBusinesses = async (context, { q, limit, cursor }) => {
   const values = [readCursor(cursor, z.int()), limit + 1];
   const bind = (value) => `$${values.push(value)}`;
+  // As a join, a rare word would be sought among all venues, not only the members.
   const found = await context.db.rows(
-    `select ${WITH_STAFF}
-     from member_businesses business join venues on venues.id = business.venue_id
-     where ($1::bigint is null or join_number < $1) and ${holdsWords(q, bind)}
+    `select ${WITH_STAFF} from member_businesses business
+     where ($1::bigint is null or join_number < $1)
+       and (select ${holdsWords(q, bind)} from venues where id = business.venue_id)
      order by join_number desc limit $2`,
     values,
   );
