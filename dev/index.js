@@ -1,7 +1,10 @@
 import createApp from "@morselway/app/src/createApp";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { createTimerChannel } from "./push/timerChannel.js";
 import { TOWN } from "./town/town.js";
+
+const { serverUrl } = Constants.expoConfig.extra;
 
 const townCentre = {
   hasPermission: async () => true,
@@ -11,7 +14,8 @@ const townCentre = {
 
 registerRootComponent(
   createApp({
-    serverUrl: Constants.expoConfig.extra.serverUrl,
+    serverUrl,
     location: townCentre,
+    push: createTimerChannel(serverUrl),
   }),
 );

@@ -17,7 +17,7 @@ const MEMBERS = [
     name: "Lantern Coffee",
     perkText: "A free refill",
     perkLimitPerDay: 2,
-    staff: "lantern@morselway.test",
+
     usedDaysAgo: 3,
   },
   { name: "Gelato Nove", perkText: "An extra scoop" },
@@ -28,6 +28,9 @@ const MEMBERS = [
 
 const JOINED_DAYS_AGO = 40;
 
+const tillAt = (name) =>
+  `${name.toLowerCase().replaceAll(" ", ".")}@morselway.test`;
+
 export const seedPerks = async (context) => {
   const daysAgo = (days) => ({
     ...context,
@@ -35,7 +38,8 @@ export const seedPerks = async (context) => {
   });
   const diner = await findOrCreateUser(context, TEST_LOGINS.diner.email);
 
-  for (const { name, staff, usedDaysAgo, ...perk } of MEMBERS) {
+  for (const member of MEMBERS) {
+    const { name, staff = tillAt(name), usedDaysAgo, ...perk } = member;
     const venue = await context.db.row(
       "select id from venues where name = $1",
       [name],
@@ -45,9 +49,9 @@ export const seedPerks = async (context) => {
       perkLimitPerDay: 1,
       ...perk,
     });
-    if (!staff) continue;
-
     await addStaff(context, business.id, staff);
+    if (!usedDaysAgo) continue;
+
     const then = daysAgo(usedDaysAgo);
     await redeem(then, await findOrCreateUser(context, staff), {
       token: issueCardToken(then, diner.id),

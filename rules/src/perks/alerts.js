@@ -17,6 +17,7 @@ export const alertAnswer = z.object({
     .object({ title: z.string(), body: z.string(), venueId: z.string() })
     .nullable(),
   cursor: z.int(),
+  memberAlerts: z.boolean(),
 });
 
 const withCity = ({ name, city }) => (city ? `${name} in ${city}` : name);

@@ -51,3 +51,12 @@ export const businessPage = z.object({
 });
 
 export const nearbyPerksQuery = positionQuery.extend(pageQuery.shape);
+
+const TIMES = { 1: "once", 2: "twice" };
+
+/** "once a day", "3 times a day". */
+export const describeLimit = (limit) =>
+  `${TIMES[limit] ?? `${limit} times`} a day`;
+
+export const describePerk = ({ perkText, perkLimitPerDay, active }) =>
+  `${perkText} · ${active ? describeLimit(perkLimitPerDay) : "paused"}`;

@@ -14,3 +14,7 @@ export const NOT_OUR_CODE = {
   code: "not_our_code",
   message: "Ask the guest to open the Card tab in Morselway.",
 };
+
+/** The part that all of one member's tokens start with: their id. */
+export const cardHolderOf = (token) =>
+  token.slice(0, CARD_TOKEN_PREFIX.length + 21);

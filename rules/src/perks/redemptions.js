@@ -4,6 +4,11 @@ import { memberBusiness } from "./businesses.js";
 
 export const cardToken = z.object({ token: z.string().trim() });
 
+export const typedCode = z
+  .string()
+  .trim()
+  .min(1, "Scan or paste a code first.");
+
 export const scanPreview = z.object({
   scanId: z.uuid(),
   displayName: z.string(),

@@ -29,6 +29,9 @@ export const alertEndpoints = (api, context) => {
         response: { 200: alertAnswer },
       },
     },
-    ({ user, query }) => readAlert(context, user, query.cursor),
+    async ({ user, query }) => ({
+      ...(await readAlert(context, user, query.cursor)),
+      memberAlerts: user.memberAlerts,
+    }),
   );
 };
