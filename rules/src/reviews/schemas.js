@@ -39,7 +39,7 @@ export const reviewContent = z.object({
 
 /** A review as its author sees it. */
 export const ownReview = reviewContent.extend({
-  userId: z.uuid(),
+  userId: z.guid(),
   venueName: z.string(),
   status: z.enum(["pending", "verified", "rejected"]),
   withModerators: z.boolean(),
