@@ -1,8 +1,8 @@
 import { addDays, DAY_MS, wallClock } from "@morselway/rules/venues/clock";
-import { drainJobs } from "@morselway/server/jobs/runJobs";
 import { fileReport } from "@morselway/server/reports/fileReport";
-import reviews from "@morselway/server/reviews/index";
+import { confirmDinerTags } from "@morselway/server/reviews/dinerTags";
 import { submitReview } from "@morselway/server/reviews/submit";
+import { verifyReceipt } from "@morselway/server/reviews/verification/verifyReceipt";
 import { readVenue } from "@morselway/server/venues/read";
 import { drawReceipt } from "../receipts/drawReceipt.js";
 import { createRandom } from "../town/random.js";
@@ -52,7 +52,7 @@ const addVerified = (db, rows) =>
   db.rows(
     `insert into reviews (venue_id, user_id, food, service, value, text, tags, status, submitted_on, created_at)
      select venue_id, user_id, food, service, value, text, tags, 'verified', created_at::date, created_at
-     from jsonb_populate_recordset(null::reviews, $1) order by created_at returning id`,
+     from jsonb_populate_recordset(null::reviews, $1) as review order by review.created_at returning id`,
     [JSON.stringify(rows)],
   );
 
@@ -77,7 +77,7 @@ const addHeldReceipt = async (
     "Set menu  24.50",
     "TOTAL  24.50",
   ];
-  await submitReview(context, author, {
+  const review = await submitReview(context, author, {
     venueId: venue.id,
     food: 4,
     service: 5,
@@ -92,7 +92,13 @@ const addHeldReceipt = async (
   const receiptReader = {
     read: async () => ({ lines: lines.filter(Boolean) }),
   };
-  await drainJobs({ ...context, receiptReader }, reviews.jobs);
+  await verifyReceipt(
+    { ...context, receiptReader },
+    await context.db.row(
+      "select id as receipt_id from receipts where review_id = $1",
+      [review.id],
+    ),
+  );
 };
 
 const seedDesk = async (context, venueNamed, reporter) => {
@@ -147,6 +153,10 @@ export const seedReviews = async (context) => {
       inventReviews(random, venue, reviewers, context.now()),
     ),
   );
+
+  for (const { id } of venues.filter(({ name }) => FEATURED[name]?.tags)) {
+    await confirmDinerTags(context, { venueId: id });
+  }
 
   const venueNamed = (name) =>
     readVenue(context, venues.find((venue) => venue.name === name).id);

@@ -1,1 +1,4 @@
-export default {};
+import drafts from "./drafts";
+import reporting from "./reporting";
+
+export default { slices: [reporting], storedSlices: [drafts] };

@@ -1,3 +1,106 @@
-const Reviews = () => null;
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useDispatch, useSelector } from "react-redux";
+import Button from "../../../../components/atoms/Button/Button";
+import Card from "../../../../components/atoms/Card/Card";
+import SectionTitle from "../../../../components/atoms/SectionTitle/SectionTitle";
+import ListRow from "../../../../components/molecules/ListRow/ListRow";
+import Notice from "../../../../components/molecules/Notice/Notice";
+import OwnReviewCard from "../../../../components/molecules/OwnReviewCard/OwnReviewCard";
+import QueryState from "../../../../components/molecules/QueryState/QueryState";
+import ReportSheet from "../../../../components/molecules/ReportSheet/ReportSheet";
+import { withAccount } from "../../../../store/account/prompt";
+import { selectUser } from "../../../../store/account/session";
+import { loadedRows } from "../../../../store/api";
+import {
+  reportedReviewChanged,
+  selectReportedReview,
+} from "../../../../store/reviews/reporting";
+import { useReviewStandingQuery } from "../../../../store/reviews/reviewsApi";
+import { useVenueReviewsInfiniteQuery } from "./api";
+import Averages from "./Averages";
+import ReviewCard from "./ReviewCard";
+
+const FRESH = { refetchOnMountOrArgChange: true };
+
+/** The diner's own review, while others can't see it. */
+const Unpublished = ({ venue }) => {
+  const review = useReviewStandingQuery(venue.id, FRESH).currentData?.review;
+  if (!review || (review.status === "verified" && !review.hiddenReason))
+    return null;
+  return (
+    <>
+      <SectionTitle>Your review</SectionTitle>
+      <OwnReviewCard review={review} />
+    </>
+  );
+};
+
+const Reviews = ({ venue }) => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const user = useSelector(selectUser);
+  const reported = useSelector(selectReportedReview);
+  const query = useVenueReviewsInfiniteQuery(venue.id, FRESH);
+  const reviews = loadedRows(query, "reviews");
+  const averages = query.currentData?.pages[0].averages;
+
+  const report = ({ id, authorName }) =>
+    dispatch(
+      withAccount({
+        reason: "Sign in to report a review or block its author.",
+        action: reportedReviewChanged({ reviewId: id, authorName }),
+      }),
+    );
+
+  return (
+    <>
+      {user && <Unpublished venue={venue} />}
+      <SectionTitle>Verified reviews</SectionTitle>
+      {averages && <Averages averages={averages} />}
+      {reviews.map((review) => (
+        <ReviewCard
+          key={review.id}
+          review={review}
+          onReport={() => report(review)}
+        />
+      ))}
+      {query.currentData && reviews.length === 0 && (
+        <Card>
+          <ListRow
+            icon="receipt-outline"
+            tone="verified"
+            title="Eaten here?"
+            detail="Keep your receipt and tell others how it was."
+            onPress={() =>
+              navigation.navigate("WriteReview", { venueId: venue.id })
+            }
+          />
+        </Card>
+      )}
+      {query.isError ? (
+        <Notice
+          icon="cloud-offline-outline"
+          text="The reviews didn't load."
+          action={{ title: "Try again", onPress: () => query.refetch() }}
+        />
+      ) : (
+        !query.currentData && <QueryState query={query} />
+      )}
+      {query.hasNextPage && !query.isError && (
+        <Button
+          title="More reviews"
+          variant="outline"
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+      <ReportSheet
+        subject={isFocused ? reported : null}
+        onClose={() => dispatch(reportedReviewChanged(null))}
+      />
+    </>
+  );
+};
 
 export default Reviews;

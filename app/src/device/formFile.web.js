@@ -1,0 +1,1 @@
+export const toFormFile = async ({ uri }) => (await fetch(uri)).blob();

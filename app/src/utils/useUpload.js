@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { showError } from "./toast";
+
+/**
+ * Follows a `receiptUpload` mutation. `send` says whether it went through and shows why not;
+ * `button` holds the props of a Button that shows the progress.
+ */
+const useUpload = ([upload, { data, isLoading }], title) => {
+  const [progress, setProgress] = useState(0);
+  const send = async (contents) => {
+    setProgress(0);
+    const { error } = await upload({ ...contents, onProgress: setProgress });
+    if (error) showError(error.message);
+    return !error;
+  };
+  const button = {
+    title: isLoading ? `Sending… ${Math.round(progress * 100)}%` : title,
+    icon: "paper-plane-outline",
+    busy: isLoading,
+  };
+  return { send, sent: data, button };
+};
+
+export default useUpload;
