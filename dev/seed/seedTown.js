@@ -9,6 +9,7 @@ import { TOWN } from "../town/town.js";
 import { townExtract } from "../town/townExtract.js";
 import { seedAccounts } from "./accounts.js";
 import { seedPerks } from "./perks.js";
+import { seedReviews } from "./reviews.js";
 import { seedRoutes } from "./routes.js";
 
 const WHOLE_TOWN = { ...TOWN.centre, radiusMeters: 12_000 };
@@ -39,7 +40,7 @@ export const seedTown = async (context) => {
   await rateTown({ ...context, places: createDemoProvider() });
   // One transaction, so that a database with any account has been seeded in full.
   await context.db.transaction(async (db) => {
-    for (const seed of [seedAccounts, seedPerks, seedRoutes])
+    for (const seed of [seedAccounts, seedPerks, seedReviews, seedRoutes])
       await seed({ ...context, db });
   });
 };

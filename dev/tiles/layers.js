@@ -64,10 +64,12 @@ export const LAYERS = [
   },
 ];
 
-const isOutOfSight = anyOf(
+const isLeftOut = anyOf(
   has("tunnel", "yes culvert"),
   has("footway", "sidewalk crossing"),
+  (tags) =>
+    tags.highway && (tags.area === "yes" || tags.type === "multipolygon"),
 );
 
 export const layerOf = (tags = {}) =>
-  isOutOfSight(tags) ? undefined : LAYERS.find(({ takes }) => takes(tags));
+  isLeftOut(tags) ? undefined : LAYERS.find(({ takes }) => takes(tags));

@@ -3,6 +3,10 @@ import { purgeBefore } from "./settings.js";
 
 const BATCH = 500;
 
+// A route's stops are JSON, which no foreign key covers.
+const ROUTE_STOPS = `select stop ->> 'venueId' from routes, jsonb_array_elements(stops) as stop
+  where stop ->> 'venueId' = any($1)`;
+
 // Read from the schema, so that a table added later keeps its venues too.
 const referencesToVenues = (db) =>
   db.rows(
@@ -32,7 +36,8 @@ const purgeBatch = (context, before) =>
       ({ query }) => `not exists (${query})`,
     );
     await tx.run(
-      `delete from venues where id = any($1) and ${isUnused.join(" and ")}`,
+      `delete from venues where id = any($1) and ${isUnused.join(" and ")}
+         and id not in (${ROUTE_STOPS})`,
       [ids],
     );
     return ids.length;

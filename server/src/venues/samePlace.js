@@ -60,14 +60,9 @@ const settle = (pairs) => {
 
 const neighboursUnknownTo = (db, source, places) =>
   db.rows(
-    `select place.number, near.*
-     from unnest($2::float8[], $3::float8[]) with ordinality as place (lat, lng, number),
-       cube_enlarge(earth_point(place.lat, place.lng), $4, 3) as reach,
-       lateral (
-         select id, name, lat, lng, address, phone from venues where listed and point <@ reach
-         union all
-         select id, name, lat, lng, address, phone from venues where not listed and point <@ reach
-       ) as near
+    `select place.number, id, name, near.lat, near.lng, address, phone
+     from unnest($2::float8[], $3::float8[]) with ordinality as place (lat, lng, number)
+     join venues as near on point <@ cube_enlarge(earth_point(place.lat, place.lng), $4, 3)
      where not exists (select from venue_facts where venue_id = near.id and source = $1)`,
     [
       source,
