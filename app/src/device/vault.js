@@ -1,16 +1,11 @@
-import * as SecureStore from "expo-secure-store";
+import secrets from "./secrets";
 
-const KEY = "morselway.session";
-
-// Background tasks read the session while the phone is locked.
-const OPTIONS = {
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
+export const vaultAt = (key) => ({
+  // After a backup is restored, Android can't decrypt what it kept.
+  read: () => secrets.getItem(key).then(JSON.parse, () => null),
+  write: (value) => secrets.setItem(key, JSON.stringify(value)),
+  clear: () => secrets.removeItem(key),
+});
 
 /** Keeps the session's `{userId, token}`. */
-export default {
-  read: async () => JSON.parse(await SecureStore.getItemAsync(KEY, OPTIONS)),
-  write: (session) =>
-    SecureStore.setItemAsync(KEY, JSON.stringify(session), OPTIONS),
-  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
-};
+export default vaultAt("morselway.session");

@@ -1,3 +1,4 @@
+import { MAY_ENTER } from "@morselway/rules/accounts/access";
 import { useDispatch, useSelector } from "react-redux";
 import EmptyState from "../components/molecules/EmptyState/EmptyState";
 import Screen from "../components/molecules/Screen/Screen";
@@ -12,7 +13,7 @@ import { selectUser } from "../store/account/session";
 const Gate = ({ role, title, icon, text, children }) => {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
-  if (user && (role === "diner" || user.role === role)) return children;
+  if (MAY_ENTER[role](user)) return children;
 
   return (
     <Screen title={title}>

@@ -19,7 +19,7 @@ const SIGNED_OUT = {
 // What a proxy says when our server is not behind it.
 const isGatewayAlone = ({ status, data }) => status >= 502 && !data?.code;
 
-const exchange = async (
+export const sendWithToken = async (
   request,
   token,
   { dispatch, getState, signal, extra: { http } },
@@ -54,7 +54,7 @@ const sendRequest = async (request, store) => {
   const { dispatch, getState } = store;
   const sender = selectUser(getState());
   const token = selectToken(getState());
-  const result = await exchange(request, token, store);
+  const result = await sendWithToken(request, token, store);
   if (!sender) return result;
 
   if (result.error?.status === 401 && token === selectToken(getState()))

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import vault from "../../src/device/vault";
 import { grantSession } from "../support/endpoints/accounts";
 import { refusal } from "../support/fakeApi";
 import { renderApp, tap, wait } from "../support/renderApp";
@@ -70,6 +71,18 @@ test("signing out warns of unsent changes, which the next account doesn't get", 
   await typeCode();
   expect(await screen.findByText("No favourites yet")).toBeVisible();
   expect(api.received("PUT /favourites/mira")).toEqual([]);
+});
+
+test("a sign-out made offline reaches the server later, once", async () => {
+  await restart({ api, path: "/settings" });
+  const { token } = await vault.read();
+  await tap("Sign out");
+  await tap("Yes, sign out");
+  await restart({ api });
+  await reconnect();
+  await restart({ api });
+  expect(api.data.sessions.has(`Bearer ${token}`)).toBe(false);
+  expect(api.received("POST /auth/sign-out")).toHaveLength(1);
 });
 
 test("a 401 leads to sign-in, and the queue waits for its own account", async () => {

@@ -1,6 +1,8 @@
+import { createHash } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
+import { openAuthSessionAsync } from "expo-web-browser";
 import vault from "../../src/device/vault";
 import { grantSession, MAILED } from "../support/endpoints/accounts";
 import { renderApp, tap, type, wait } from "../support/renderApp";
@@ -13,6 +15,21 @@ import {
   restart,
   typeCode,
 } from "./steps";
+
+jest.mock("expo-web-browser", () => ({
+  maybeCompleteAuthSession: jest.fn(),
+  openAuthSessionAsync: jest.fn(),
+}));
+
+jest.mock("expo-crypto", () => {
+  const crypto = require("node:crypto");
+  return {
+    ...jest.requireActual("expo-crypto"),
+    getRandomValues: crypto.randomFillSync,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.hash(algorithm, text, encoding),
+  };
+});
 
 let api;
 beforeEach(() => {
@@ -50,7 +67,7 @@ test.each([
   ["code", undefined, typeCode],
   [
     "link",
-    `/account/sign-in?email=ana%40example.com&link=${MAILED.link}`,
+    `/sign-in?email=ana%40example.com&link=${MAILED.link}`,
     () => tap("Yes, sign me in"),
   ],
 ])(
@@ -70,6 +87,41 @@ test.each([
     expect(favouritesOf(api)).toEqual(["mira"]);
   },
 );
+
+test("a provider that is set up signs in through the system's browser, with PKCE", async () => {
+  api.data.config.signInProviders = ["apple"];
+  api.on("POST /auth/token", {}, knowAna);
+  const comeBackWith = (outcome) =>
+    openAuthSessionAsync.mockImplementationOnce(async (url, returnUrl) => ({
+      type: "success",
+      url: `${returnUrl}?${outcome}&state=${new URL(url).searchParams.get("state")}`,
+    }));
+  await renderApp({ api });
+  await tap("Add Mira to favourites");
+  expect(screen.queryByText("Continue with Google")).toBeNull();
+
+  comeBackWith("error=address_unverified&error_description=Use+e-mail.");
+  await tap("Continue with Apple");
+  expect(screen.getByText("Use e-mail.")).toBeOnTheScreen();
+  comeBackWith("code=one-use");
+  await tap("Continue with Apple");
+  expect(
+    await screen.findByLabelText("Remove Mira from favourites"),
+  ).toBeVisible();
+
+  const opened = new URL(openAuthSessionAsync.mock.lastCall[0]);
+  const [{ body }] = api.received("POST /auth/token");
+  expect([opened.pathname, body.grant]).toEqual([
+    "/api/v1/auth/apple/start",
+    "one-use",
+  ]);
+  expect(Object.fromEntries(opened.searchParams)).toMatchObject({
+    redirect_uri: "morselway://account/return",
+    code_challenge: createHash("sha256")
+      .update(body.codeVerifier)
+      .digest("base64url"),
+  });
+});
 
 test("a prompt that was closed does nothing at a later sign-in", async () => {
   knowAna();

@@ -1,12 +1,6 @@
+import { MAY_ENTER } from "@morselway/rules/accounts/access";
 import { Refusal } from "../errors.js";
 import { readSession } from "./sessions.js";
-
-const MAY_ENTER = {
-  guest: () => true,
-  diner: (user) => user !== null,
-  staff: (user) => Boolean(user?.staffBusinessId),
-  editor: (user) => user?.role === "editor",
-};
 
 /** Every endpoint names who may call it, in `config.access`, and finds the caller in `request.user`. */
 export const guardEndpoints = (api, context) => {

@@ -6,11 +6,12 @@ import { sendPage } from "../sharing/page.js";
 const waysIn = (mailed) => {
   const path = `${signInPaths.screen}?${new URLSearchParams(mailed)}`;
   return html`
+    <p class="card">
+      Choose where to continue. To sign in on another device, type the code from
+      the e-mail there.
+    </p>
     <a class="button" href="${APP_SCHEME}:/${path}">Open the app</a>
     <a class="button secondary" href="${path}">Continue in this browser</a>
-    <p class="quiet">
-      Signing in on another device? Type the code from the e-mail there.
-    </p>
   `;
 };
 
@@ -26,7 +27,7 @@ export const linkPage = (site) =>
   site.get(signInPaths.mailedLink, async (request, reply) => {
     const { data: mailed } = linkInput.safeParse(request.query);
     return sendPage(reply.code(mailed ? 200 : 400), {
-      title: "Sign in to Morselway",
+      title: "Sign in",
       subtitle: mailed?.email,
       body: mailed ? waysIn(mailed) : CUT_SHORT,
     });

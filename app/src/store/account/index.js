@@ -7,6 +7,7 @@ import preferences, { preferencesEndpoint } from "./preferences";
 import prompt, { watchPrompt } from "./prompt";
 import { account, session } from "./session";
 import { restoreSession } from "./signIn";
+import { finishSignOuts } from "./signOut";
 
 export default {
   slices: [session],
@@ -14,6 +15,7 @@ export default {
   start: async (app) => {
     watchPrompt(app);
     await restoreSession(app);
+    finishSignOuts(app);
     startQueue(app);
     followAccount(app, favouritesEndpoint);
     followAccount(app, preferencesEndpoint);

@@ -1,18 +1,15 @@
 import vault from "../../device/vault";
 import { showError } from "../../utils/toast";
 import api, { addEndpoints } from "../api";
-import { followConfig } from "../config";
-import { selectWaitingWrites, writesDropped } from "../queue/writes";
-import sendRequest from "../sendRequest";
 import followAccount from "./followAccount";
 import { changePreferences } from "./preferences";
 import {
-  accountLeft,
   selectLastUser,
   selectUser,
   sessionRenewed,
   signedIn,
 } from "./session";
+import { clearAccount } from "./signOut";
 
 const { renewal } = addEndpoints([], (build) => ({
   renewal: build.query({
@@ -32,17 +29,11 @@ const keepInVault = ({ user, token }) =>
       ),
     );
 
-const clearAccount = (dispatch) => {
-  dispatch(accountLeft());
-  dispatch(api.util.resetApiState());
-  dispatch(followConfig());
-};
-
 /** Takes the answer of `POST /auth/token`. */
 export const beginSession = (granted) => async (dispatch, getState) => {
   await keepInVault(granted);
   const lastUser = selectLastUser(getState());
-  if (lastUser && lastUser.id !== granted.user.id) clearAccount(dispatch);
+  if (lastUser && lastUser.id !== granted.user.id) dispatch(clearAccount());
   dispatch(signedIn(granted));
   // A new account takes over what the guest chose.
   if (!granted.preferences) dispatch(changePreferences({}));
@@ -50,27 +41,11 @@ export const beginSession = (granted) => async (dispatch, getState) => {
   dispatch(api.internalActions.onOnline());
 };
 
-/** Removes the account and its unsent writes from this device. */
-export const forgetAccount = () => async (dispatch, getState) => {
-  dispatch(writesDropped(selectWaitingWrites(getState())));
-  clearAccount(dispatch);
-  await vault.clear();
-};
-
-/** Doesn't wait for the server, so it works offline. The token is then gone from the only place that had it. */
-export const signOut = () => (dispatch, getState, extra) => {
-  sendRequest(
-    { method: "POST", url: "/auth/sign-out", data: {} },
-    { dispatch, getState, extra },
-  );
-  return dispatch(forgetAccount());
-};
-
 export const restoreSession = async (app) => {
   const { dispatch, getState, listen } = app;
   const user = selectLastUser(getState());
-  // A keychain can outlive a reinstall, or be unreadable after a restored backup.
-  const kept = user && (await vault.read().catch(() => null));
+  // A keychain outlives a reinstall, so its session counts only beside the stored user.
+  const kept = user && (await vault.read());
   if (kept && kept.userId === user.id)
     dispatch(signedIn({ user, token: kept.token }));
 

@@ -59,7 +59,7 @@ const Profile = ({ navigation }) => {
         <ListRow
           icon="settings-outline"
           title="Settings"
-          detail="Account, alerts, appearance and your data"
+          detail="Account, alerts and appearance"
           onPress={open("Settings")}
         />
       </Card>

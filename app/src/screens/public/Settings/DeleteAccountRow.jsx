@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useDispatch } from "react-redux";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
-import { forgetAccount } from "../../../store/account/signIn";
+import { forgetAccount } from "../../../store/account/signOut";
 import { showError, showNotice } from "../../../utils/toast";
 import { useDeleteAccountMutation } from "./api";
 

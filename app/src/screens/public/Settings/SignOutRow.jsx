@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
-import { signOut } from "../../../store/account/signIn";
+import { signOut } from "../../../store/account/signOut";
 import { selectWaitingWrites } from "../../../store/queue/writes";
 import { showNotice } from "../../../utils/toast";
 
