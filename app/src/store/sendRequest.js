@@ -1,4 +1,9 @@
-import { selectToken, selectUser, sessionLapsed } from "./account/session";
+import {
+  deletionNoticed,
+  selectToken,
+  selectUser,
+  sessionLapsed,
+} from "./account/session";
 import { connectionChanged, selectIsOnline } from "./connection";
 
 const NO_ANSWER = {
@@ -57,8 +62,10 @@ const sendRequest = async (request, store) => {
   const result = await sendWithToken(request, token, store);
   if (!sender) return result;
 
-  if (result.error?.status === 401 && token === selectToken(getState()))
-    dispatch(sessionLapsed());
+  if (result.error?.status === 401 && token === selectToken(getState())) {
+    const isDeleted = result.error.code === "account_deleted";
+    dispatch(isDeleted ? deletionNoticed() : sessionLapsed());
+  }
   if (selectUser(getState())?.id === sender.id) return result;
 
   // Nobody else may see the sender's answer. A read is asked again for whoever is here now.

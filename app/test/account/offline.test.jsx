@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import vault from "../../src/device/vault";
 import { grantSession } from "../support/endpoints/accounts";
@@ -5,6 +6,7 @@ import { refusal } from "../support/fakeApi";
 import { renderApp, tap, wait } from "../support/renderApp";
 import { signIn } from "../support/signIn";
 import {
+  ANA,
   apiWithVenues,
   askForCode,
   favouritesOf,
@@ -83,6 +85,18 @@ test("a sign-out made offline reaches the server later, once", async () => {
   await restart({ api });
   expect(api.data.sessions.has(`Bearer ${token}`)).toBe(false);
   expect(api.received("POST /auth/sign-out")).toHaveLength(1);
+});
+
+test("an account deleted on another device leaves this one at its next request", async () => {
+  await tap("Add Mira to favourites");
+  const { id } = api.data.accounts[ANA].user;
+  delete api.data.accounts[ANA];
+  await reconnect();
+  expect(screen.getByText(/Your account was deleted/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Add Mira to favourites")).toBeVisible();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(String(stored)).not.toMatch(new RegExp(`${id}|${ANA}|mira`));
+  expect(await vault.read()).toBeNull();
 });
 
 test("a 401 leads to sign-in, and the queue waits for its own account", async () => {

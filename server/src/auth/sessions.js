@@ -7,6 +7,12 @@ const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
 const sessionEnded = () =>
   new Refusal(401, "session_ended", "Your session has ended. Sign in again.");
 
+// The account's other devices learn of a deletion this way, and drop its data too.
+const whyEnded = async (db, userId) =>
+  (await db.row("select 1 from users where id = $1", [userId]))
+    ? sessionEnded()
+    : new Refusal(401, "account_deleted", "This account was deleted.");
+
 const nextExpiry = ({ now }) => new Date(now().getTime() + IDLE_LIMIT_MS);
 
 const signSession = ({ settings, now }, session) =>
@@ -47,7 +53,7 @@ export const readSession = async ({ db, settings, now }, token) => {
     "select users.* from sessions join users on users.id = sessions.user_id where sessions.id = $1",
     [payload.sid],
   );
-  if (!user) throw sessionEnded();
+  if (!user) throw await whyEnded(db, payload.sub);
   return { user, sessionId: payload.sid };
 };
 

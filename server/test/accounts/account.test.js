@@ -30,6 +30,7 @@ test("signing out ends that session, renewed tokens included, and no other", asy
     (await phone.post("/auth/renew")).body.token,
   );
   await phone.post("/auth/sign-out");
+  assert.equal((await phone.get("/me")).body.code, "session_ended");
   assert.deepEqual(
     await Promise.all([phone, renewed, tablet].map(statusOf)),
     [401, 401, 200],

@@ -83,7 +83,8 @@ test("no table or job holds anything of a deleted account", async () => {
   assert.equal((await leaver.delete("/me")).status, 204);
   assert.deepEqual(await tablesHolding(traces), []);
   assert.deepEqual(await server.db.rows("select id from mailed_codes"), []);
-  assert.equal((await leaver.get("/me")).status, 401);
+  const { status, body } = await leaver.get("/me");
+  assert.deepEqual([status, body.code], [401, "account_deleted"]);
 
   await server.drainJobs();
   assert.deepEqual(

@@ -18,7 +18,11 @@ const accountGate = (title) => ({
 
 export default [
   { name: "Profile", component: Profile, path: "profile", tabIcon: "person" },
-  { name: "SignIn", component: SignIn, path: signInPaths.screen },
+  {
+    name: "SignIn",
+    component: SignIn,
+    path: { path: signInPaths.screen, alias: [signInPaths.mailedLink] },
+  },
   { name: "Preferences", component: Preferences, path: "preferences" },
   { name: "Settings", component: Settings, path: "settings" },
   { name: "YourData", component: YourData, path: "settings/data" },

@@ -7,7 +7,7 @@ import preferences, { preferencesEndpoint } from "./preferences";
 import prompt, { watchPrompt } from "./prompt";
 import { account, session } from "./session";
 import { restoreSession } from "./signIn";
-import { finishSignOuts } from "./signOut";
+import { watchSignOuts } from "./signOut";
 
 export default {
   slices: [session],
@@ -15,7 +15,7 @@ export default {
   start: async (app) => {
     watchPrompt(app);
     await restoreSession(app);
-    finishSignOuts(app);
+    watchSignOuts(app);
     startQueue(app);
     followAccount(app, favouritesEndpoint);
     followAccount(app, preferencesEndpoint);

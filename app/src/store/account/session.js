@@ -7,6 +7,9 @@ export const userChanged = createAction("session/userChanged");
 /** The server no longer takes the token. The account's data stays, for its next sign-in. */
 export const sessionLapsed = createAction("session/lapsed");
 
+/** The server says that the account was deleted, on another device. */
+export const deletionNoticed = createAction("session/deletionNoticed");
+
 /** The account has left this device. Every slice that holds its data empties itself. */
 export const accountLeft = createAction("session/accountLeft");
 

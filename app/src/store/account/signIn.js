@@ -1,6 +1,7 @@
 import vault from "../../device/vault";
 import { showError } from "../../utils/toast";
-import api, { addEndpoints } from "../api";
+import { addEndpoints } from "../api";
+import { connectionChanged } from "../connection";
 import followAccount from "./followAccount";
 import { changePreferences } from "./preferences";
 import {
@@ -38,7 +39,7 @@ export const beginSession = (granted) => async (dispatch, getState) => {
   // A new account takes over what the guest chose.
   if (!granted.preferences) dispatch(changePreferences({}));
   // Whatever was read as a guest is read again, as after a reconnection.
-  dispatch(api.internalActions.onOnline());
+  dispatch(connectionChanged(true));
 };
 
 export const restoreSession = async (app) => {

@@ -1,10 +1,11 @@
 import vault, { vaultAt } from "../../device/vault";
+import { showError } from "../../utils/toast";
 import api from "../api";
 import { followConfig } from "../config";
 import { connectionChanged } from "../connection";
 import { selectWaitingWrites, writesDropped } from "../queue/writes";
 import { sendWithToken } from "../sendRequest";
-import { accountLeft, selectToken } from "./session";
+import { accountLeft, deletionNoticed, selectToken } from "./session";
 
 // The token of a session that the server has yet to end.
 const owedSignOut = vaultAt("morselway.owedSignOut");
@@ -43,8 +44,15 @@ export const signOut = () => async (dispatch, getState) => {
   await dispatch(sendSignOut());
 };
 
-export const finishSignOuts = ({ dispatch, listen }) => {
+export const watchSignOuts = ({ dispatch, listen }) => {
   dispatch(sendSignOut());
+  listen({
+    actionCreator: deletionNoticed,
+    effect: () => {
+      showError("Your account was deleted, so this device has forgotten it.");
+      return dispatch(forgetAccount());
+    },
+  });
   listen({
     actionCreator: connectionChanged,
     effect: ({ payload: isOnline }) => isOnline && dispatch(sendSignOut()),

@@ -37,6 +37,8 @@ export default ({ data, on }) => {
     on(endpoint, schemas, (request) => {
       const account = data.sessions.get(request.headers.Authorization);
       if (!account) throw refusal(401, "session_ended", "Sign in again.");
+      if (!data.accounts[account.user.email])
+        throw refusal(401, "account_deleted", "This account was deleted.");
       return handle(account, request);
     });
 

@@ -11,6 +11,7 @@ import { selectUser } from "../../../store/account/session";
 import { useRenewalQuery } from "../../../store/account/signIn";
 import GuestCard from "./GuestCard";
 import UserCard from "./UserCard";
+import WorkRows from "./WorkRows";
 
 const describeFavourites = ({ length }) => {
   if (length === 0) return "Places you want to keep";
@@ -40,6 +41,7 @@ const Profile = ({ navigation }) => {
       ) : (
         <GuestCard onSignIn={open("SignIn")} />
       )}
+      <WorkRows user={user} open={open} />
       <SectionTitle>Your places and tastes</SectionTitle>
       <Card>
         <ListRow
@@ -47,6 +49,12 @@ const Profile = ({ navigation }) => {
           title="Favourites"
           detail={describeFavourites(favourites)}
           onPress={open("Favourites")}
+        />
+        <ListRow
+          icon="receipt-outline"
+          title="My reviews"
+          detail="Verified and pending"
+          onPress={open("MyReviews")}
         />
         <ListRow
           icon="options-outline"

@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from "react-redux";
 import Card from "../../../components/atoms/Card/Card";
 import SectionTitle from "../../../components/atoms/SectionTitle/SectionTitle";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
+import MemberAlertsRow from "../../../components/molecules/MemberAlertsRow/MemberAlertsRow";
 import Screen from "../../../components/molecules/Screen/Screen";
 import Segmented from "../../../components/molecules/Segmented/Segmented";
 import {
@@ -38,6 +39,12 @@ const Settings = ({ navigation }) => {
             detail={user.email}
             onPress={open("ChangeEmail")}
           />
+          <ListRow
+            icon="eye-off-outline"
+            title="Blocked authors"
+            onPress={open("BlockedAuthors")}
+          />
+          <MemberAlertsRow />
         </Card>
       ) : (
         <Card>
