@@ -84,11 +84,16 @@ create table venues (
   perk text
 );
 
--- A circle is a run of longitudes in each of a few bands. The index holds all that a search
--- filters and sorts on, so that only a page's own rows are read from the table.
-create index venues_by_band on venues (listed, band, lng)
-  include (key, labels, lat, point, price_level, app_rating, external_rating, kind, cuisine, atmosphere,
-    tags, search_text, time_zone, open_weekly, exception_days, open_exceptionally);
+-- A circle is a run of longitudes in each of a few bands. The index holds what a search filters
+-- and sorts on, so that only a page's own rows are read from the table.
+create index venues_by_band on venues (band, lng, price_level, app_rating, external_rating)
+  include (key, labels, lat, point, cuisine, atmosphere, tags)
+  where listed;
+
+-- The same with words and hours, which make it take twice as long to scan.
+create index venues_by_band_in_full on venues (band, lng)
+  include (key, labels, lat, listed, point, price_level, app_rating, external_rating, cuisine, atmosphere,
+    tags, kind, search_text, time_zone, open_weekly, exception_days, open_exceptionally);
 
 create index on venues using gist (point);
 

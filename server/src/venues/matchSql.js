@@ -60,7 +60,15 @@ export const isMatch = (query, now, bind) => {
     q && holdsWords(q, bind),
     openAt && isOpenAt(new Date(openAt), query, bind),
   ];
-  const isShown = query.withClosed ? "listed = any('{true,false}')" : "listed";
-  // As one expression, the planner keeps their order.
-  return `${isShown} and ${isInBox(query, bind)} and (${cheapestFirst.filter(Boolean).join(" and ")}) is true`;
+  return [
+    !query.withClosed && "listed",
+    isInBox(query, bind),
+    // The index tests a range by itself, which is several times quicker.
+    budget?.length &&
+      `price_level between ${once(`${bind(Math.min(...budget))}::smallint`)} and ${once(`${bind(Math.max(...budget))}::smallint`)}`,
+    // As one expression, the planner keeps their order.
+    `(${cheapestFirst.filter(Boolean).join(" and ")}) is true`,
+  ]
+    .filter(Boolean)
+    .join(" and ");
 };

@@ -5,13 +5,7 @@ import { readCursor, toPage } from "../database/cursor.js";
 import { chordTo, isMatch } from "./matchSql.js";
 import { once, queryWith } from "./queryWith.js";
 import { PUBLIC_COLUMNS, toVenue } from "./read.js";
-
-const RATING_COLUMNS = {
-  appRating: "app_rating",
-  externalRating: "external_rating",
-};
-
-const INNER_CIRCLES_KM = [0.16, 0.65, 2.5];
+import { RATING_COLUMNS, shortcutsFor } from "./shortcuts.js";
 
 const sortKey = z.tuple([z.number(), z.number(), z.int()]);
 
@@ -32,24 +26,19 @@ const readBest = ({ db, now }, query, after) =>
     (bind) => `select shortfall, chord, key, ${PUBLIC_COLUMNS} from (
         select * from (
           select ${shortfallOf(query, bind)} as shortfall, ${chordTo(query, bind)} as chord, key
-          from venues where ${isMatch(query, now, bind)} offset 0) as match
+          from venues where ${isMatch(query, now, bind)}
+            ${query.leastStars ? `and ${RATING_COLUMNS[query.sort]} >= ${query.leastStars}` : ""}
+          offset 0) as match
         ${after ? `where (shortfall, chord, key) > (${after.map(bind)})` : ""}
         order by shortfall, chord, key limit ${once(`${bind(query.limit + 1)}::int`)}) as best
       join venues using (key)
       order by shortfall, chord, key`,
   );
 
-// In a crowded place a small circle often holds a full page that nothing further out could beat.
-const readOutwards = async (context, query, after) => {
-  const [shortfall, chord] = after ?? [0, 0];
-  const isWorthTrying = (km) =>
-    !RATING_COLUMNS[query.sort] &&
-    shortfall === 0 &&
-    chord < km * 1000 &&
-    km * 3 <= query.radiusKm;
-  for (const radiusKm of INNER_CIRCLES_KM.filter(isWorthTrying)) {
-    const rows = await readBest(context, { ...query, radiusKm }, after);
-    if (rows[query.limit]?.shortfall === 0) return rows;
+const readPage = async (context, query, after) => {
+  for (const { narrowing, mostShortfall } of shortcutsFor(query, after)) {
+    const rows = await readBest(context, { ...query, ...narrowing }, after);
+    if (rows[query.limit]?.shortfall <= mostShortfall) return rows;
   }
   return readBest(context, query, after);
 };
@@ -59,7 +48,7 @@ export const findNearby = async (
   context,
   { radiusKm = RADIUS_KM.default, limit = 20, cursor, ...query },
 ) => {
-  const best = await readOutwards(
+  const best = await readPage(
     context,
     { ...query, radiusKm, limit },
     readCursor(cursor, sortKey),

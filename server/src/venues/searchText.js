@@ -12,13 +12,11 @@ export const toSearchText = (texts) => {
   return [...new Set(words)].join(" ").slice(0, MAX_LENGTH).toWellFormed();
 };
 
-const toPattern = (word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
-
 /** SQL: `search_text` holds every word of `q`. */
 export const holdsWords = (q, bind) => {
-  const ways = spellings(q).map(
-    (text) =>
-      `search_text like all(${bind(text.split(" ").map(toPattern))}::text[])`,
+  const holds = (word) => `strpos(search_text, ${bind(word)}) > 0`;
+  const ways = spellings(q).map((text) =>
+    text.split(" ").map(holds).join(" and "),
   );
   return `(${ways.join(" or ")})`;
 };
