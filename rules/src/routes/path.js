@@ -35,3 +35,10 @@ export const pathOf = ({ stops, legs = [], bypasses = [], mode }) => {
 /** The legs to draw on a map. */
 export const travelledLegs = (route) =>
   pathOf(route).flatMap(({ leg }) => leg ?? []);
+
+const journeyOf = ({ mode, stops }) =>
+  JSON.stringify([mode, stops.map(({ venueId }) => venueId)]);
+
+/** Whether the legs of one route hold for the other. */
+export const isSameJourney = (one, other) =>
+  journeyOf(one) === journeyOf(other);

@@ -70,7 +70,7 @@ export const routeInput = z.object({
   // The revision that an edit started from.
   revision: z.int().min(0).max(1_000_000_000).nullish(),
   // Shared by offline edits that build on one another, so that they don't conflict with each other.
-  chainId: z.string().min(1).max(100).optional(),
+  chainId: z.string().min(1).max(100).nullish(),
 });
 
 export const leg = z.object({

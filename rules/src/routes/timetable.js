@@ -1,8 +1,15 @@
 import { wholeMinutes } from "../measures.js";
-import { addDays, MINUTE_MS, toInstant, wallClock } from "../venues/clock.js";
+import {
+  addDays,
+  MINUTE_MS,
+  toInstant,
+  wallClock,
+  WEEKDAYS,
+} from "../venues/clock.js";
 import { openStateDuring } from "../venues/hours.js";
 import { sumLegs } from "./legs.js";
 import { pathOf, travelledLegs } from "./path.js";
+import { startTime } from "./schemas.js";
 import { stayMinutesAt } from "./stays.js";
 import { findStopProblem, timeAt } from "./stopProblem.js";
 import { USUAL_START_TIMES } from "./themes.js";
@@ -54,11 +61,15 @@ export const routeTotals = (route) => {
   };
 };
 
-/** A start is `{date: "2027-01-09", time: "17:00"}` on the first stop's clock. */
-export const startInstant = ({ stops }, { date, time }) => {
+/** "09:30" is 570. */
+export const toMinutes = (time) => {
   const [hours, minutes] = time.split(":").map(Number);
-  return toInstant(stops[0].venue, { date, minutes: hours * 60 + minutes });
+  return hours * 60 + minutes;
 };
+
+/** A start is `{date: "2027-01-09", time: "17:00"}` on the first stop's clock. */
+export const startInstant = ({ stops }, { date, time }) =>
+  toInstant(stops[0].venue, { date, minutes: toMinutes(time) });
 
 /** The route's usual time: today while that lies ahead, else tomorrow. */
 export const nextStart = (route, now) => {
@@ -66,4 +77,19 @@ export const nextStart = (route, now) => {
   const { date } = wallClock(route.stops[0].venue, now);
   const hasPassed = startInstant(route, { date, time }) < now;
   return { date: hasPassed ? addDays(date, 1) : date, time };
+};
+
+/** The days that a start can be on. */
+export const weekFrom = (today) =>
+  WEEKDAYS.map((_, ahead) => addDays(today, ahead));
+
+/** The start that an address asks for, with the venue's `today`. A link can be old, so a stale start gives way to the next. */
+export const chooseStart = (route, { date, time }, now) => {
+  const usual = nextStart(route, now);
+  const today = wallClock(route.stops[0].venue, now).date;
+  return {
+    today,
+    date: weekFrom(today).includes(date) ? date : usual.date,
+    time: startTime.catch(usual.time).parse(time),
+  };
 };

@@ -1,4 +1,5 @@
-export const STOPS = { min: 2, max: 12 };
+// With the first and last stop fixed, fewer than `toReorder` have only one order.
+export const STOPS = { min: 2, toReorder: 4, max: 12 };
 
 export const TITLE_LENGTH = { min: 3, max: 60 };
 

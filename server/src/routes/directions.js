@@ -1,4 +1,8 @@
-import { findBypass, pathOf } from "@morselway/rules/routes/path";
+import {
+  findBypass,
+  isSameJourney,
+  pathOf,
+} from "@morselway/rules/routes/path";
 
 /** The legs past stops that have closed for good. Those in `route.bypasses` are not asked for again. */
 export const findBypasses = ({ streets }, route) =>
@@ -13,13 +17,10 @@ export const findBypasses = ({ streets }, route) =>
       }),
   );
 
-const journeyOf = ({ mode, stops }) =>
-  JSON.stringify([mode, stops.map(({ venueId }) => venueId)]);
-
 /** The route's `legs` and `bypasses`: those of its `earlier` version, unless the stops or mode changed. */
 export const findDirections = async (context, route, earlier) => {
   const { legs, bypasses } =
-    earlier && journeyOf(earlier) === journeyOf(route)
+    earlier && isSameJourney(earlier, route)
       ? earlier
       : {
           legs: await context.streets.legs(

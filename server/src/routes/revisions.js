@@ -28,7 +28,8 @@ export const judgeEdit = (edit, stored) => {
   const savedBefore = stored.recentSaves.indexOf(saveDigest(edit));
   if (savedBefore === 0 || digest(edit) === digest(stored)) return "repeat";
   const sawLatest =
-    edit.revision === stored.revision || edit.chainId === stored.lastChainId;
+    edit.revision === stored.revision ||
+    (edit.chainId && edit.chainId === stored.lastChainId);
   if (sawLatest) return "applies";
   return savedBefore > 0 ? "repeat" : "conflict";
 };

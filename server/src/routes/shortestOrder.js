@@ -1,9 +1,8 @@
 import { sumLegs } from "@morselway/rules/routes/legs";
 import { pathOf } from "@morselway/rules/routes/path";
+import { STOPS } from "@morselway/rules/routes/vocabulary";
 import { quickestOrder } from "./quickestOrder.js";
 import { withVenues } from "./stops.js";
-
-const FEWEST_STOPS_WITH_A_CHOICE = 4;
 
 /** A better order for the stops and what it saves, or their own order and nothing. It stores nothing. */
 export const findShortestOrder = async (context, { mode, stops }) => {
@@ -17,7 +16,7 @@ export const findShortestOrder = async (context, { mode, stops }) => {
     savedMeters: 0,
     estimated: false,
   };
-  if (venues.length < FEWEST_STOPS_WITH_A_CHOICE) return unchanged;
+  if (venues.length < STOPS.toReorder) return unchanged;
 
   const travel = await context.streets.matrix(venues, venues, mode);
   const reordered = quickestOrder(

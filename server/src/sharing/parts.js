@@ -2,8 +2,6 @@ import { APP_SCHEME } from "@morselway/rules/links";
 import { appleMapsUrl, googleMapsUrl } from "@morselway/rules/mapLinks";
 import { html } from "../http/markup.js";
 
-export const joinFacts = (...facts) => facts.filter(Boolean).join(" · ");
-
 /** What chat apps and social sites show of a link. `path` and `imagePath` are on our server. */
 export const previewTags = (
   { PUBLIC_URL },

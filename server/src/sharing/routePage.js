@@ -2,43 +2,24 @@ import { appPaths, sharedPaths } from "@morselway/rules/links";
 import { formatDistance, formatDuration } from "@morselway/rules/measures";
 import { GPX_TYPE, gpxFileName, toGpx } from "@morselway/rules/routes/gpx";
 import { pathOf } from "@morselway/rules/routes/path";
-import { startTime } from "@morselway/rules/routes/schemas";
 import { THEMES } from "@morselway/rules/routes/themes";
 import {
   buildTimetable,
-  nextStart,
+  chooseStart,
   routeTotals,
   startInstant,
 } from "@morselway/rules/routes/timetable";
 import { TRAVEL_MODES } from "@morselway/rules/routes/vocabulary";
-import { addDays, wallClock, WEEKDAYS } from "@morselway/rules/venues/clock";
+import { joinFacts } from "@morselway/rules/routes/wording";
 import { html } from "../http/markup.js";
 import { readRoute } from "../routes/read.js";
 import { OSM_CREDIT } from "../venues/buildVenue.js";
 import { sendPage, stylesheet } from "./page.js";
-import {
-  creditsLine,
-  joinFacts,
-  openInApp,
-  pills,
-  previewTags,
-} from "./parts.js";
+import { creditsLine, openInApp, pills, previewTags } from "./parts.js";
 import { drawPreview, drawSketch } from "./sketch.js";
 import { timetableCard } from "./timetableCard.js";
 
 const STYLES = ["parts", "route"].map(stylesheet);
-
-// A link may be opened long after the day it was sent for, so a stale start gives way quietly.
-const chooseStart = (route, { date, time }, now) => {
-  const usual = nextStart(route, now);
-  const today = wallClock(route.stops[0].venue, now).date;
-  const dates = WEEKDAYS.map((_, ahead) => addDays(today, ahead));
-  return {
-    dates,
-    date: dates.includes(date) ? date : usual.date,
-    time: startTime.catch(usual.time).parse(time),
-  };
-};
 
 const describeTotals = (route) => {
   const { meters, travelSeconds, durationSeconds } = routeTotals(route);

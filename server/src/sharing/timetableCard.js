@@ -1,19 +1,20 @@
 import { sharedPaths } from "@morselway/rules/links";
-import { formatDistance, formatDuration } from "@morselway/rules/measures";
-import { weekdayOf, WEEKDAYS } from "@morselway/rules/venues/clock";
-import { KINDS } from "@morselway/rules/venues/vocabulary";
+import { formatDistance } from "@morselway/rules/measures";
+import { weekFrom } from "@morselway/rules/routes/timetable";
+import {
+  dayName,
+  describeLeg,
+  describeStop,
+} from "@morselway/rules/routes/wording";
 import { html } from "../http/markup.js";
-import { joinFacts, mapLinks } from "./parts.js";
-
-const dayName = (date, daysAhead) =>
-  ["Today", "Tomorrow"][daysAhead] ?? WEEKDAYS[weekdayOf(date)];
+import { mapLinks } from "./parts.js";
 
 const startForm = (start) => html`
   <form class="start" action="#timetable">
     <label
       >Day
       <select name="date">
-        ${start.dates.map((date, ahead) => html`<option value="${date}" ${date === start.date && "selected"}>${dayName(date, ahead)}</option>`)}
+        ${weekFrom(start.today).map((date) => html`<option value="${date}" ${date === start.date && "selected"}>${dayName(date, start.today)}</option>`)}
       </select>
     </label>
     <label
@@ -29,7 +30,7 @@ const step = ({ text, meters }) =>
 const legTo = ({ leg, venue }, mode) => html`
   <details class="leg">
     <summary>
-      ${joinFacts(formatDistance(leg.meters), formatDuration(leg.seconds), leg.estimated && "estimated")}
+      ${describeLeg(leg)}
       <b>Directions</b>
     </summary>
     ${
@@ -46,24 +47,14 @@ const legTo = ({ leg, venue }, mode) => html`
   </details>
 `;
 
-const stopRow = ({
-  venue,
-  order,
-  skipped,
-  arrivalTime,
-  stayMinutes,
-  problem,
-  hoursUnknown,
-}) => html`
-  <div class="stop ${problem && "spoilt"}">
-    <span class="time">${arrivalTime}</span>
-    <span class="number">${order + 1}</span>
-    <a href="${sharedPaths.venue(venue.id)}">
-      <b>${venue.name}</b>
-      <span class="quiet"
-        >${joinFacts(KINDS[venue.kind], !skipped && `stay ${formatDuration(stayMinutes * 60)}`, hoursUnknown && "hours unknown")}</span
-      >
-      ${problem && html`<strong>${problem.text}</strong>`}
+const stopRow = (stop) => html`
+  <div class="stop ${stop.problem && "spoilt"}">
+    <span class="time">${stop.arrivalTime}</span>
+    <span class="number">${stop.order + 1}</span>
+    <a href="${sharedPaths.venue(stop.venue.id)}">
+      <b>${stop.venue.name}</b>
+      <span class="quiet">${describeStop(stop)}</span>
+      ${stop.problem && html`<strong>${stop.problem.text}</strong>`}
     </a>
   </div>
 `;

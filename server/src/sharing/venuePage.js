@@ -1,4 +1,5 @@
 import { appPaths, sharedPaths } from "@morselway/rules/links";
+import { joinFacts } from "@morselway/rules/routes/wording";
 import {
   describeOpenState,
   describeWeek,
@@ -15,7 +16,6 @@ import { readVenue } from "../venues/read.js";
 import { sendPage, stylesheet } from "./page.js";
 import {
   creditsLine,
-  joinFacts,
   mapLinks,
   openInApp,
   pills,
