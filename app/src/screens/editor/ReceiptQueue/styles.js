@@ -1,0 +1,5 @@
+import createStyles from "../../../theme/createStyles";
+
+export default createStyles(() => ({
+  card: { flexGrow: 1 },
+}));
