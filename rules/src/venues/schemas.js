@@ -127,6 +127,8 @@ export const mapQuery = filterQuery.extend({
 export const venuePage = z.object({
   venues: z.array(venue),
   next: z.string().nullable(),
+  // True while the place provider is still being asked about this area.
+  filling: z.boolean().optional(),
 });
 
 export const venueCount = z.object({ count: z.int() });

@@ -1,3 +1,5 @@
+import { countOf } from "@morselway/rules/venueWording";
+
 const COVERAGE = {
   "Opening hours": (facts) => facts.openingHours,
   Address: (facts) => facts.address,
@@ -8,9 +10,6 @@ const COVERAGE = {
   Website: (facts) => facts.website,
   "Tax number": (facts) => facts.taxNumber,
 };
-
-const some = (count, noun) =>
-  `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 
 /** The lines that end an import. */
 export const summarise = ({
@@ -26,15 +25,15 @@ export const summarise = ({
     (facts) => facts.hoursText && !facts.openingHours,
   ).length;
   return [
-    `${name}: ${some(all.length, "venue")} (${all.length - updated} new, ${updated} updated), ${gone.length} marked closed, ${some(districtCount, "district")}.`,
+    `${name}: ${countOf(all.length, "venue")} (${all.length - updated} new, ${updated} updated), ${gone.length} marked closed, ${countOf(districtCount, "district")}.`,
     ...Object.entries(COVERAGE).map(([label, isKnown]) => {
       const count = all.filter(isKnown).length;
       return `  ${label.padEnd(16)}${String(count).padStart(6)}${`${Math.round((100 * count) / all.length)}%`.padStart(6)}`;
     }),
     unread > 0 &&
-      `The hours of ${some(unread, "venue")} couldn't be read, and show as unknown.`,
+      `The hours of ${countOf(unread, "venue")} couldn't be read, and show as unknown.`,
     unplacedCount > 0 &&
-      `Left out ${some(unplacedCount, "venue")} whose position the extract lacks.`,
+      `Left out ${countOf(unplacedCount, "venue")} whose position the extract lacks.`,
     "An extract has no prices, photos or ratings: they come from a place provider, editors and diners.",
   ].filter(Boolean);
 };

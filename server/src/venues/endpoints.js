@@ -1,4 +1,6 @@
 import * as schemas from "@morselway/rules/venues/schemas";
+import { fillArea } from "../places/fillArea.js";
+import { refreshIfStale } from "../places/refreshPlace.js";
 import { findNearby } from "./nearby.js";
 import { countCuisines, countMatches, mapMatches } from "./overview.js";
 import { readVenue } from "./read.js";
@@ -12,7 +14,15 @@ export const venueEndpoints = (api, context) => {
   api.get(
     "/venues",
     search("Venues near a point", schemas.nearbyQuery, schemas.venuePage),
-    ({ query }) => findNearby(context, query),
+    async (request) => {
+      const { query } = request;
+      const filling =
+        !query.cursor && (await fillArea(context, query, request));
+      return {
+        ...(await findNearby(context, query)),
+        ...(filling && { filling }),
+      };
+    },
   );
 
   api.get(
@@ -30,7 +40,10 @@ export const venueEndpoints = (api, context) => {
   api.get(
     "/venues/map",
     search("Every match, for the map", schemas.mapQuery, schemas.venueMap),
-    ({ query }) => mapMatches(context, query),
+    async (request) => {
+      await fillArea(context, request.query, request);
+      return mapMatches(context, request.query);
+    },
   );
 
   api.get(
@@ -43,6 +56,10 @@ export const venueEndpoints = (api, context) => {
         response: { 200: schemas.venue },
       },
     },
-    ({ params }) => readVenue(context, params.id),
+    async (request) => {
+      const venue = await readVenue(context, request.params.id);
+      await refreshIfStale(context, venue, request);
+      return venue;
+    },
   );
 };
