@@ -52,7 +52,9 @@ const coordinate = (name, limit) =>
       error: `The ${name} must be a number from -${limit} to ${limit}.`,
     })
     .min(-limit)
-    .max(limit);
+    .max(limit)
+    // PostgreSQL's trigonometry underflows on what is all but zero.
+    .overwrite((degrees) => (Math.abs(degrees) < 1e-12 ? 0 : degrees));
 
 export const position = z.object({
   lat: coordinate("latitude", 90),

@@ -8,6 +8,7 @@ import { openContext } from "./context.js";
 import { listFeatures, mergeFeatures } from "./features.js";
 import { answerError } from "./http/answerError.js";
 import { serveApi } from "./http/api.js";
+import { drainOnClose } from "./http/drain.js";
 import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { serveWebBuild } from "./http/webBuild.js";
 import { startJobs } from "./jobs/runJobs.js";
@@ -36,6 +37,7 @@ export const createServer = async ({ settings, services, webBuild }) => {
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(answerError);
   http.addHook("onResponse", logAnswer);
+  drainOnClose(http);
 
   await addSecurityHeaders(http, context);
   await http.register(async (api) => serveApi(api, context), {

@@ -147,3 +147,15 @@ test("a failure shows the server's message and can be retried", async () => {
   await tap("Try again");
   expect(await screen.findByText("Casa Verde")).toBeVisible();
 });
+
+test("an area that the server is still filling is not called empty, and fills by itself", async () => {
+  const api = createFakeApi();
+  api.on("GET /venues", {}, () => ({ venues: [], next: null, filling: true }));
+  await renderApp({ api });
+  await wait();
+  expect(screen.getByLabelText("Loading")).toBeVisible();
+
+  api.on("GET /venues", {}, () => ({ venues: [makeVenue()], next: null }));
+  await wait(2000);
+  expect(await screen.findByText("Casa Verde")).toBeVisible();
+});

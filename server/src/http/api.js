@@ -4,7 +4,6 @@ import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { guardEndpoints } from "../auth/access.js";
 import { listFeatures, mergeFeatures } from "../features.js";
-import { finishHandlersOnClose } from "./finishHandlers.js";
 
 const withAccess = (endpoint) => {
   const { schema, url } = jsonSchemaTransform(endpoint);
@@ -43,7 +42,6 @@ export const serveApi = async (api, context) => {
     reply.header("cache-control", "no-store");
   });
   guardEndpoints(api, context);
-  finishHandlersOnClose(api);
 
   api.get("/health", forGuests("200 when the database answers"), async () => {
     await context.db.run("select 1");

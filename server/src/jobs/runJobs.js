@@ -1,5 +1,6 @@
 import { parseCronItems, run, runOnce } from "graphile-worker";
 import { jobLogger } from "./jobLogger.js";
+import { keepRunning } from "./keepRunning.js";
 
 const SHARED_WORKERS = 3;
 
@@ -7,6 +8,8 @@ const optionsFor = (context, jobs) => ({
   pgPool: context.db.pool,
   logger: jobLogger(context.log),
   noHandleSignals: true,
+  // Unbatched, a failure to record a result is an unhandled rejection.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   taskList: Object.fromEntries(
     jobs.map(([name, job]) => [
       name,
@@ -15,8 +18,8 @@ const optionsFor = (context, jobs) => ({
   ),
 });
 
-const startWorkers = (context, jobs, concurrency) =>
-  run({
+const startWorkers = (context, jobs, concurrency) => {
+  const options = {
     ...optionsFor(context, jobs),
     concurrency,
     parsedCronItems: parseCronItems(
@@ -28,12 +31,14 @@ const startWorkers = (context, jobs, concurrency) =>
           options: { maxAttempts: 1, jobKey: task },
         })),
     ),
-  });
+  };
+  return keepRunning(() => run({ ...options }), context.log);
+};
 
 /** Runs jobs as they fall due. A `slow` job gets a worker of its own, so it holds up no other. */
 export const startJobs = async (context, jobsByName) => {
   const jobs = Object.entries(jobsByName);
-  const runners = await Promise.all([
+  const stops = await Promise.all([
     startWorkers(
       context,
       jobs.filter(([, job]) => !job.slow),
@@ -43,7 +48,7 @@ export const startJobs = async (context, jobsByName) => {
       .filter(([, job]) => job.slow)
       .map((job) => startWorkers(context, [job], 1)),
   ]);
-  return () => Promise.all(runners.map((runner) => runner.stop()));
+  return () => Promise.all(stops.map((stop) => stop()));
 };
 
 /** Runs the jobs that are due, then returns. */

@@ -1,6 +1,5 @@
 import { expect, test as base } from "@playwright/test";
-import { TOWN } from "../../../dev/town/town.js";
-import { startTownServer } from "./townServer.js";
+import { IN_TOWN, startTownServer, storedOnboarding } from "./townServer.js";
 
 // Chromium logs every refusal and every request made offline, which journeys cause on purpose.
 const EXPECTED_LOG =
@@ -10,8 +9,7 @@ export const test = base.extend({
   /** `{settings, services, without}`: `without` names stand-ins to leave out. */
   serverOptions: [{}, { option: true }],
   isOnboarded: [true, { option: true }],
-  permissions: ["geolocation"],
-  geolocation: { latitude: TOWN.centre.lat, longitude: TOWN.centre.lng },
+  ...IN_TOWN,
 
   server: async ({ serverOptions }, provide) => {
     const server = await startTownServer(serverOptions);
@@ -20,20 +18,7 @@ export const test = base.extend({
   },
   baseURL: ({ server }, provide) => provide(server.url),
   storageState: ({ server, isOnboarded }, provide) =>
-    provide({
-      cookies: [],
-      origins: [
-        {
-          origin: server.url,
-          localStorage: [
-            {
-              name: "morselway/1/place/isOnboarded",
-              value: String(isOnboarded),
-            },
-          ],
-        },
-      ],
-    }),
+    provide(storedOnboarding(server, isOnboarded)),
 
   failOnErrors: async ({ server }, provide) => {
     const errors = [];

@@ -1,9 +1,28 @@
 import { fileURLToPath } from "node:url";
 import { startStandIns } from "../../../dev/standIns.js";
+import { TOWN } from "../../../dev/town/town.js";
 import { freePort } from "../../support/freePort.js";
 import { startTestServer } from "../../support/server.js";
 
 export const WEB_BUILD_FOLDER = ".cache/web";
+
+/** Browser options for someone at the town's centre who allows location. */
+export const IN_TOWN = {
+  permissions: ["geolocation"],
+  geolocation: { latitude: TOWN.centre.lat, longitude: TOWN.centre.lng },
+};
+
+export const storedOnboarding = (server, isOnboarded) => ({
+  cookies: [],
+  origins: [
+    {
+      origin: server.url,
+      localStorage: [
+        { name: "morselway/1/place/isOnboarded", value: String(isOnboarded) },
+      ],
+    },
+  ],
+});
 
 /** The real server, listening and running jobs, on its own copy of the seeded town. */
 export const startTownServer = async ({ settings, services, without = [] }) => {

@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 import { useTheme } from "../../../theme/ThemeProvider";
+import FieldError from "../FieldError/FieldError";
 import Stack from "../Stack/Stack";
 import Text from "../Text/Text";
 import useStyles from "./styles";
@@ -25,13 +26,10 @@ const TextField = ({ label, error, hint, style, ...props }) => {
         ]}
         {...props}
       />
-      {Boolean(error || hint) && (
-        <Text
-          variant="caption"
-          tone={error ? "danger" : "muted"}
-          role={error ? "alert" : undefined}
-        >
-          {error || hint}
+      <FieldError>{error}</FieldError>
+      {!error && Boolean(hint) && (
+        <Text variant="caption" tone="muted">
+          {hint}
         </Text>
       )}
     </Stack>

@@ -12,7 +12,6 @@ import {
   useNearbyInfiniteQuery,
 } from "../../../store/discovery/venuesApi";
 import { selectViewedVenues } from "../../../store/discovery/viewed";
-import NothingFound from "./NothingFound";
 
 const ROOM_FOR_TOGGLE = 64;
 const DISTRICTS_OFFERED = 3;
@@ -26,7 +25,7 @@ const sectionFor = (preferred, venue) => {
     : "Matches some of your preferences";
 };
 
-const ResultList = ({ notice }) => {
+const ResultList = ({ notice, empty }) => {
   const dispatch = useDispatch();
   const search = useSelector(selectSearch);
   const query = useNearbyInfiniteQuery(search);
@@ -75,7 +74,7 @@ const ResultList = ({ notice }) => {
         fallback ? "Recently viewed" : sectionFor(search.prefer, venue)
       }
       header={above.length > 0 ? above : null}
-      empty={districts.length > 0 ? null : <NothingFound />}
+      empty={districts.length > 0 ? null : empty}
       onRefresh={refresh}
       endRoom={ROOM_FOR_TOGGLE}
     />

@@ -13,7 +13,6 @@ import { selectSearch } from "../../../store/discovery/filters";
 import { selectPosition } from "../../../store/discovery/place";
 import useVenue from "../../../utils/useVenue";
 import { useVenueMapQuery } from "./api";
-import NothingFound from "./NothingFound";
 import useStyles from "./styles";
 import useClusters from "./useClusters";
 
@@ -87,7 +86,7 @@ const ClusteredMap = ({ search, result, places }) => {
   );
 };
 
-const ResultMap = () => {
+const ResultMap = ({ empty }) => {
   const search = useSelector(selectSearch);
   const query = useVenueMapQuery(search);
   const result = query.currentData;
@@ -103,11 +102,7 @@ const ResultMap = () => {
         places={places}
       />
     );
-  return (
-    <ScrollView>
-      <NothingFound />
-    </ScrollView>
-  );
+  return <ScrollView>{empty}</ScrollView>;
 };
 
 export default ResultMap;

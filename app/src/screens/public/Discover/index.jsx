@@ -14,10 +14,12 @@ import {
 } from "../../../store/discovery/place";
 import DiscoverHeader from "./DiscoverHeader";
 import FilterSheet from "./FilterSheet";
+import NothingFound from "./NothingFound";
 import QuickFilters from "./QuickFilters";
 import ResultList from "./ResultList";
 import ResultMap from "./ResultMap";
 import useStyles from "./styles";
+import useFilling from "./useFilling";
 
 const NoCentre = () => {
   const isLocating = useSelector(selectLocationStatus) === "locating";
@@ -36,17 +38,22 @@ const Discover = () => {
   const hasMap = useHasMap();
   const [wantsMap, setWantsMap] = useState(false);
   const [isFiltering, setFiltering] = useState(false);
+  const isFilling = useFilling();
   if (!centre) return <NoCentre />;
 
+  const empty = isFilling ? <QueryState query={{}} /> : <NothingFound />;
   const showsMap = wantsMap && hasMap;
   const openFilters = () => setFiltering(true);
   return (
     <Screen fixed header={<DiscoverHeader onOpenFilters={openFilters} />}>
       <QuickFilters onOpenFilters={openFilters} />
       {showsMap ? (
-        <ResultMap />
+        <ResultMap empty={empty} />
       ) : (
-        <ResultList notice={wantsMap && `${NO_MAP_REASON} Here is the list.`} />
+        <ResultList
+          empty={empty}
+          notice={wantsMap && `${NO_MAP_REASON} Here is the list.`}
+        />
       )}
       <Button
         title={showsMap ? "List" : "Map"}

@@ -1,0 +1,34 @@
+// Closing would wait for a kept-alive connection to time out.
+const hangUpAfterAnswering = (http) => {
+  let isClosing = false;
+  http.addHook("preClose", async () => {
+    isClosing = true;
+  });
+  http.addHook("onResponse", async (request) => {
+    if (isClosing) request.socket.end?.();
+  });
+};
+
+// Closing would not wait for a handler whose caller hung up.
+const finishHandlers = (http) => {
+  const running = new Set();
+  http.addHook("onRoute", (route) => {
+    const { handler } = route;
+    route.handler = async (request, reply) => {
+      const answer = handler(request, reply);
+      running.add(answer);
+      try {
+        return await answer;
+      } finally {
+        running.delete(answer);
+      }
+    };
+  });
+  http.addHook("onClose", () => Promise.allSettled(running));
+};
+
+/** Makes closing last as long as the work in progress, and no longer. */
+export const drainOnClose = (http) => {
+  hangUpAfterAnswering(http);
+  finishHandlers(http);
+};
