@@ -7,15 +7,10 @@ import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
 import { useTheme } from "../../../theme/ThemeProvider";
+import { formatMonth } from "../../../utils/formatDay";
 import CodeTile from "./CodeTile";
 import Pattern from "./Pattern";
 import useStyles from "./styles";
-
-const monthOf = (instant) =>
-  new Date(instant).toLocaleDateString("en-GB", {
-    month: "long",
-    year: "numeric",
-  });
 
 const MemberCard = ({ user, perkCount, isInFront }) => {
   const styles = useStyles();
@@ -52,7 +47,7 @@ const MemberCard = ({ user, perkCount, isInFront }) => {
               {user.displayName ?? "Morselway member"}
             </Text>
             <Text variant="caption" tone="white">
-              Member since {monthOf(user.createdAt)}
+              Member since {formatMonth(user.createdAt.slice(0, 7))}
             </Text>
           </Stack>
           {perkCount > 0 && (
