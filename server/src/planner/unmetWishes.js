@@ -38,7 +38,7 @@ export const describeUnmet = (
     isRepeat &&
       "No new plan fits here at that time. Try another time or district.",
     lacking.length > 0 &&
-      `Nothing nearby is open for ${list(lacking).toLowerCase()}, so the plan does without.`,
+      `Nothing else nearby is open for ${list(lacking).toLowerCase()}, so the plan does without.`,
     ...misses,
     ...settings,
   ].filter(Boolean);

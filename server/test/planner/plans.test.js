@@ -125,7 +125,7 @@ test("each wish that can't be met is named", async () => {
     { tags: ["vegan", "view"], cuisines: ["thai"], budget: 1 },
   );
   assert.deepEqual((await plan()).unmet, [
-    "Nothing nearby is open for nightcap, so the plan does without.",
+    "Nothing else nearby is open for nightcap, so the plan does without.",
     "No vegan place fits dinner. Check the menu at Grill.",
     "No place within your budget fits dinner. Expect to pay more at Grill.",
     "No place with your favourite cuisines fits dinner.",
