@@ -33,6 +33,8 @@ const setUp = async ({ granted = true, memberAlerts = false } = {}) => {
 };
 
 const toggle = () => screen.getByLabelText("Member alerts");
+// Android's native switch calls its value `on`.
+const isOn = () => toggle().props.value ?? toggle().props.on;
 const turn = async (on) => {
   fireEvent(toggle(), "valueChange", on);
   await wait();
@@ -68,17 +70,17 @@ test("a denial turns the switch off and shows a note", async () => {
   const api = await renderApp(await setUp({ granted: false }));
   expect(screen.queryByText(/Notifications are off/)).toBeNull();
   await turn(true);
-  expect(toggle()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
   expect(api.received(SUBSCRIBE)).toEqual([]);
 });
 
 test("so does a permission that is taken away later", async () => {
   await renderApp(await setUp({ memberAlerts: true }));
-  expect(toggle()).toBeChecked();
+  expect(isOn()).toBe(true);
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   await moveAppTo("active");
-  expect(toggle()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
 });
 
