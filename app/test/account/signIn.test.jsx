@@ -178,6 +178,8 @@ test("the name and the address change in Settings, and deletion leaves a guest",
   await tap(/^Settings/);
   await tap(/Display name/);
   await type("Display name", "Nora K.");
+  await tap("Back");
+  await tap("Keep editing");
   await tap("Save");
   await tap(/Contact e-mail/);
   await type("New e-mail address", "nora@example.com");

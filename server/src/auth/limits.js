@@ -9,7 +9,7 @@ export const MAIL_LIMITS = {
     max: 5,
     seconds: 15 * MINUTE,
     message:
-      "We've sent that address several codes. Use the newest one, or ask again in 15 minutes.",
+      "We've sent that address several e-mails. Use the link in one of them, or ask again in 15 minutes.",
   },
   client: {
     name: "mails for a client",

@@ -2,16 +2,19 @@ import { useState } from "react";
 import Button from "../../atoms/Button/Button";
 import Stack from "../../atoms/Stack/Stack";
 import TextField from "../../atoms/TextField/TextField";
+import LeaveGuard from "../LeaveGuard/LeaveGuard";
 
 /**
  * One TextField and its button.
  * rule:       the zod rule for the text
  * onSubmit:   gets the tidied text. What it rejects with is shown beside the field
+ * savedText:  if given, leaving the screen with any other text asks first
  * autoSubmit: submits as soon as the text passes the rule
  */
 const FieldForm = ({
   rule,
-  initialText = "",
+  savedText,
+  initialText = savedText ?? "",
   submitTitle,
   onSubmit,
   onChangeText,
@@ -54,6 +57,9 @@ const FieldForm = ({
       />
       <Button title={submitTitle} busy={busy} onPress={() => submit(text)} />
       {children}
+      {savedText !== undefined && (
+        <LeaveGuard when={text !== savedText && !busy} />
+      )}
     </Stack>
   );
 };

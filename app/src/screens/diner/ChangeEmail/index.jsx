@@ -52,6 +52,7 @@ const ChangeEmail = ({ navigation }) => {
           <EmailForm
             label="New e-mail address"
             autoFocus
+            savedText=""
             initialText={typedEmail}
             onChangeText={setTypedEmail}
             onSubmit={mailCode}

@@ -21,7 +21,7 @@ const ChangeName = ({ navigation }) => {
         text="Other people see this name, and never your address."
       >
         <NameForm
-          initialText={user.displayName ?? ""}
+          savedText={user.displayName ?? ""}
           submitTitle="Save"
           onSaved={finish}
         />
