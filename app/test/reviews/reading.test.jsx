@@ -33,6 +33,8 @@ test("a guest's report resumes after sign-in, and needs a reason", async () => {
   await tap("Report or block Nora K.");
   await askForCode();
   await typeCode();
+  await type("Display name", "Ana");
+  await tap("Continue");
 
   await tap("Send report");
   expect(screen.getByText("Choose a reason.")).toBeOnTheScreen();
