@@ -96,6 +96,22 @@ test("a chain's receipt counts only at the branch whose street it prints", async
   assert.equal((await server.review(harbour, { bill })).status, "verified");
 });
 
+test("a company's tax number doesn't carry a receipt over to its other venue", async () => {
+  const company = { lng: 5, taxNumber: "DE123456788" };
+  const grill = await server.addVenue({
+    ...company,
+    name: "Ember Grill",
+    address: "9 Cooper Street",
+  });
+  const cafe = await server.addVenue({ ...company, name: "Morning Star" });
+  const bill = [...server.billFrom(grill), "USt-IdNr. DE123456788"];
+
+  assert.deepEqual((await server.review(cafe, { bill })).holds, [
+    "other_branch",
+  ]);
+  assert.equal((await server.review(grill, { bill })).status, "verified");
+});
+
 test("the sweep picks up a receipt whose worker was killed", async () => {
   const diner = await server.signIn();
   const { body } = await server.send(diner, await server.addVenue());
