@@ -40,8 +40,11 @@ const pickStops = ({ kinds, mode, theme }, venues, now) => {
       (from
         ? Math.abs(distanceMeters(from, venue) - PLEASANT_LEG_METERS[mode])
         : 0) +
-      // Leading away from the start keeps the path from doubling back.
-      (from ? distanceMeters(stops[0].venue, venue) / 2 : 0);
+      // Keeping clear of every earlier stop keeps the path from doubling back.
+      Math.min(
+        PLEASANT_LEG_METERS[mode],
+        ...stops.map((stop) => distanceMeters(stop.venue, venue)),
+      );
     return (
       venues
         .filter(

@@ -45,7 +45,7 @@ const RouteCard = ({ route, note, ...props }) => {
             {joinFacts(
               THEMES[route.theme],
               route.district,
-              distanceMeters && `${formatDistance(distanceMeters)} away`,
+              distanceMeters && formatDistance(distanceMeters),
             )}
           </Text>
         </Stack>
@@ -59,7 +59,9 @@ const RouteCard = ({ route, note, ...props }) => {
           icon="time-outline"
           title={formatDuration(route.durationSeconds)}
         />
-        <Pill icon={MODE_ICONS[route.mode]} title={TRAVEL_MODES[route.mode]} />
+        {route.mode === "drive" && (
+          <Pill icon={MODE_ICONS.drive} title={TRAVEL_MODES.drive} />
+        )}
         {isOwn(route) ? (
           <Pill
             tone="muted"

@@ -1,0 +1,3 @@
+import createStyles from "../../../theme/createStyles";
+
+export default createStyles(() => ({ main: { flex: 1 } }));

@@ -1,0 +1,94 @@
+import { fieldErrors } from "@morselway/rules/input";
+import { routeInput } from "@morselway/rules/routes/schemas";
+import { useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import Button from "../../../components/atoms/Button/Button";
+import TextField from "../../../components/atoms/TextField/TextField";
+import LeaveGuard from "../../../components/molecules/LeaveGuard/LeaveGuard";
+import Screen from "../../../components/molecules/Screen/Screen";
+import { newId } from "../../../device/ids";
+import {
+  draftChanged,
+  draftSaved,
+  selectDraft,
+} from "../../../store/routes/draft";
+import { selectRoute } from "../../../store/routes/knownRoutes";
+import { deleteRoute, saveRoute } from "../../../store/routes/routeWrites";
+import DeleteButton from "./DeleteButton";
+import Options from "./Options";
+import StopList from "./StopList";
+
+const RouteEditor = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const draft = useSelector(selectDraft);
+  const saved = useSelector((state) => draft.id && selectRoute(state, draft));
+  const [refusedSaves, setRefusedSaves] = useState(0);
+  const errors = fieldErrors(routeInput, draft);
+  const shown = (refusedSaves > 0 && errors) || {};
+  const change = (changes) => dispatch(draftChanged(changes));
+
+  // Leaves only after a render in which the guard has stood down.
+  const [exit, setExit] = useState(null);
+  useEffect(() => {
+    if (exit) navigation.popTo(exit.name, exit.params);
+  }, [exit, navigation]);
+
+  const save = () => {
+    if (errors) return setRefusedSaves(refusedSaves + 1);
+    const route = {
+      ...draft,
+      id: draft.id ?? newId(),
+      chainId: draft.chainId ?? newId(),
+    };
+    dispatch(saveRoute(route, saved));
+    dispatch(draftSaved(route));
+    setExit({ name: "RouteDetail", params: { id: route.id } });
+  };
+  const remove = () => {
+    dispatch(deleteRoute(draft.id));
+    setExit({ name: "Home", params: { screen: "Routes" } });
+  };
+
+  return (
+    <Screen
+      fixed
+      title={saved ? "Edit route" : "New route"}
+      footer={<Button title="Save route" icon="checkmark" onPress={save} />}
+    >
+      <StopList
+        draft={draft}
+        error={shown.stops}
+        scrollKey={refusedSaves}
+        onChange={(stops) => change({ stops })}
+        above={
+          <>
+            <TextField
+              label="Title"
+              placeholder="Saturday by the harbour"
+              value={draft.title}
+              error={shown.title}
+              onChangeText={(title) => change({ title })}
+            />
+            <TextField
+              label="District"
+              placeholder="Taken from your first stop"
+              autoCapitalize="words"
+              value={draft.district}
+              error={shown.district}
+              onChangeText={(district) => change({ district })}
+            />
+          </>
+        }
+        below={
+          <>
+            <Options draft={draft} onChange={change} />
+            {saved && <DeleteButton title={saved.title} onDelete={remove} />}
+          </>
+        }
+      />
+      <LeaveGuard when={draft.isChanged && !exit} />
+    </Screen>
+  );
+};
+
+export default RouteEditor;
