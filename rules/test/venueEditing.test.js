@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { readPosition } from "../src/venues/editing.js";
+import { readPosition } from "../src/venues/draft.js";
 import { weeklyHours } from "../src/venues/hours.js";
 import { readDay, readWeek, writeWeek } from "../src/venues/typedHours.js";
 

@@ -20,8 +20,23 @@ const dayText = typedText("A day's hours", { max: 80 }).refine(
   },
 );
 
+// An empty day among filled ones could mean closed, or unknown.
+const weekTexts = z
+  .array(dayText)
+  .length(WEEKDAYS.length)
+  .superRefine((texts, check) => {
+    texts.forEach((text, day) => {
+      if (text === "" && texts.some(Boolean))
+        check.addIssue({
+          code: "custom",
+          path: [day],
+          message: `Give ${WEEKDAYS[day]}'s hours, or type Closed.`,
+        });
+    });
+  });
+
 /** What an editor can say of a venue. An empty text means that it has none. */
-export const venueDetails = z.strictObject({
+const venueDetails = z.strictObject({
   name: typedText("The name", { min: 1, max: 120 }),
   kind: venues.kind,
   status: venues.status,
@@ -47,7 +62,7 @@ export const venueDetails = z.strictObject({
   priceLevel: venues.priceLevel.nullable(),
   tags: z.array(venues.preferenceTag),
   atmosphere: z.array(venues.atmosphere),
-  hours: z.array(dayText).length(WEEKDAYS.length),
+  hours: weekTexts,
   taxNumber: optionalText(
     "The tax number",
     30,
@@ -70,23 +85,3 @@ export const editorsVenue = venues.venue.extend({
   taxNumber: z.string().nullable(),
   receiptNames: z.array(z.string()),
 });
-
-const DEGREES = String.raw`([-+]?\d+(?:[.,]\d+)?)°? ?`;
-const POSITION = new RegExp(
-  `^\\(?${DEGREES}([NS])?[,; ]+${DEGREES}([EW])?\\)?$`,
-);
-
-/** `{lat, lng}` from text as maps apps copy it, such as "50.7753° N, 6.0839° E". Null if it is none. */
-export const readPosition = (text) => {
-  const parts = POSITION.exec(
-    text.trim().toUpperCase().replace(/\s/g, " ").replace(/−/g, "-"),
-  );
-  // "50,7753" is half a position, with a decimal comma.
-  if (!parts || /^-?\d+,\d+$/.test(parts[0])) return null;
-  const [lat, lng] = [1, 3].map(
-    (at) =>
-      Number(parts[at].replace(",", ".")) *
-      (/[SW]/.test(parts[at + 1]) ? -1 : 1),
-  );
-  return { lat, lng };
-};

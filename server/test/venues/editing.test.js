@@ -20,7 +20,7 @@ test("a new venue is found at once, by its tags and hours too", async () => {
     tags: ["view"],
     priceLevel: 2,
     website: "owl.example",
-    hours: ["", "", "", "", "19-2", "", "Closed"],
+    hours: Array(7).fill("Closed").with(4, "19-2"),
   });
   assert.equal(body.website, "https://owl.example/");
   assert.deepEqual(
@@ -91,6 +91,7 @@ test("a bad correction is refused with its cause, and changes nothing", async ()
     [{ website: "javascript:alert(1)" }, /web address/],
     [{ phone: "ask us" }, /digits/],
     [{ hours: Array(7).fill("9-5") }, /24-hour clock/],
+    [{ hours: Array(7).fill("9-17").with(6, "") }, /Sunday's hours/],
     [{ position: { lat: 91, lng: 0 } }, /latitude/],
     [{ externalRating: 5 }, /externalRating/],
   ];
