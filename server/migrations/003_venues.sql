@@ -81,18 +81,27 @@ create table venues (
 
   app_rating float8,
   verified_count integer not null default 0,
-  perk text
+  perk text,
+
+  -- Zero for unknown, because a null in an index row makes all of that row slower to read.
+  price_key smallint not null generated always as (coalesce(price_level, 0)) stored,
+  app_tenths smallint not null generated always as (coalesce(app_rating * 10, 0)) stored,
+  external_tenths smallint not null generated always as (coalesce(external_rating * 10, 0)) stored
 );
 
 -- A circle is a run of longitudes in each of a few bands. The index holds what a search filters
 -- and sorts on, so that only a page's own rows are read from the table.
-create index venues_by_band on venues (band, lng, price_level, app_rating, external_rating)
-  include (key, labels, lat, point, cuisine, atmosphere, tags)
+create index venues_by_band on venues (band, lng, price_key)
+  include (app_tenths, external_tenths, key, labels, lat, point, cuisine, atmosphere, tags)
   where listed;
+
+create index venues_top_rated on venues (band, lng, price_key, app_tenths, external_tenths)
+  include (key, labels, point, cuisine, atmosphere, tags)
+  where listed and greatest(app_tenths, external_tenths) >= 45;
 
 -- The same with words and hours, which make it take twice as long to scan.
 create index venues_by_band_in_full on venues (band, lng)
-  include (key, labels, lat, listed, point, price_level, app_rating, external_rating, cuisine, atmosphere,
+  include (key, labels, lat, listed, point, price_key, app_tenths, external_tenths, cuisine, atmosphere,
     tags, kind, search_text, time_zone, open_weekly, exception_days, open_exceptionally);
 
 create index on venues using gist (point);

@@ -50,7 +50,7 @@ export const isMatch = (query, now, bind) => {
     ...groups.map(
       ([, wanted]) => `labels & ${once(`label_mask(${wanted})`)} <> 0`,
     ),
-    budget?.length && `price_level = any(${bind(budget)})`,
+    budget?.length && `price_key = any(${bind(budget)})`,
     isInside(query, bind),
     kinds?.length && `kind = any(${bind(kinds)})`,
     ...groups.map(
@@ -65,7 +65,7 @@ export const isMatch = (query, now, bind) => {
     isInBox(query, bind),
     // The index tests a range by itself, which is several times quicker.
     budget?.length &&
-      `price_level between ${once(`${bind(Math.min(...budget))}::smallint`)} and ${once(`${bind(Math.max(...budget))}::smallint`)}`,
+      `price_key between ${once(`${bind(Math.min(...budget))}::smallint`)} and ${once(`${bind(Math.max(...budget))}::smallint`)}`,
     // As one expression, the planner keeps their order.
     `(${cheapestFirst.filter(Boolean).join(" and ")}) is true`,
   ]

@@ -5,19 +5,24 @@ import { readCursor, toPage } from "../database/cursor.js";
 import { chordTo, isMatch } from "./matchSql.js";
 import { once, queryWith } from "./queryWith.js";
 import { PUBLIC_COLUMNS, toVenue } from "./read.js";
-import { RATING_COLUMNS, shortcutsFor } from "./shortcuts.js";
+import {
+  FIVE_STARS,
+  isTopRated,
+  RATING_COLUMNS,
+  shortcutsFor,
+} from "./shortcuts.js";
 
-const sortKey = z.tuple([z.number(), z.number(), z.int()]);
+const sortKey = z.tuple([z.int32(), z.number(), z.int()]);
 
 /** SQL: what sorts before distance. It is 0 with every preference matched and, if stars count, all five. */
 const shortfallOf = ({ prefer, sort }, bind) => {
   const stars = RATING_COLUMNS[sort]
-    ? `5 - coalesce(${RATING_COLUMNS[sort]}, 0)`
-    : "0::float8";
+    ? `${FIVE_STARS} - ${RATING_COLUMNS[sort]}`
+    : "0";
   if (!prefer?.length) return stars;
   const wanted = bind(prefer);
-  return `${stars} + case when labels & ${once(`label_mask(${wanted})`)} = 0 then 20
-    when tags @> ${wanted} then 0 when tags && ${wanted} then 10 else 20 end`;
+  return `${stars} + case when labels & ${once(`label_mask(${wanted})`)} = 0 then 200
+    when tags @> ${wanted} then 0 when tags && ${wanted} then 100 else 200 end`;
 };
 
 const readBest = ({ db, now }, query, after) =>
@@ -27,7 +32,7 @@ const readBest = ({ db, now }, query, after) =>
         select * from (
           select ${shortfallOf(query, bind)} as shortfall, ${chordTo(query, bind)} as chord, key
           from venues where ${isMatch(query, now, bind)}
-            ${query.leastStars ? `and ${RATING_COLUMNS[query.sort]} >= ${query.leastStars}` : ""}
+            ${query.onlyTopRated ? `and ${isTopRated(query.sort)}` : ""}
           offset 0) as match
         ${after ? `where (shortfall, chord, key) > (${after.map(bind)})` : ""}
         order by shortfall, chord, key limit ${once(`${bind(query.limit + 1)}::int`)}) as best

@@ -1,9 +1,15 @@
 export const RATING_COLUMNS = {
-  appRating: "app_rating",
-  externalRating: "external_rating",
+  appRating: "app_tenths",
+  externalRating: "external_tenths",
 };
 
-const TOP_STARS = 4.5;
+export const FIVE_STARS = 50;
+
+const TOP_RATED = 45;
+
+/** SQL, worded so that the `venues_top_rated` index answers it. */
+export const isTopRated = (sort) =>
+  `greatest(app_tenths, external_tenths) >= ${TOP_RATED} and ${RATING_COLUMNS[sort]} >= ${TOP_RATED}`;
 
 const THINNING = [
   "cuisine",
@@ -21,14 +27,19 @@ const THINNING = [
  */
 export const shortcutsFor = (query, after) => {
   const [shortfall, chord] = after ?? [0, 0];
-  const isThinned = THINNING.some((field) => query[field]?.length);
-  const innerKm = (isThinned ? [2] : [0.16, 0.65, 2]).filter(
+  const filterCount = THINNING.filter((field) => query[field]?.length).length;
+  const innerKm = (filterCount > 0 ? [2] : [0.16, 0.65, 2]).filter(
     (km) => km * 2 < query.radiusKm,
   );
-  if (innerKm.length === 0) return [];
+  if (innerKm.length === 0 || filterCount > 2) return [];
 
   const shortcuts = RATING_COLUMNS[query.sort]
-    ? [{ narrowing: { leastStars: TOP_STARS }, mostShortfall: 5 - TOP_STARS }]
+    ? [
+        {
+          narrowing: { onlyTopRated: true },
+          mostShortfall: FIVE_STARS - TOP_RATED,
+        },
+      ]
     : innerKm
         .filter((km) => km * 1000 > chord)
         .map((radiusKm) => ({ narrowing: { radiusKm }, mostShortfall: 0 }));
