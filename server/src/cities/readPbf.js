@@ -4,6 +4,9 @@ import { OSMTransform } from "osm-pbf-parser-node";
 // The format's limit on a block's header. Past it, the parser would buffer a whole wrong file.
 const MAX_HEADER_BYTES = 64 * 1024;
 
+// Shared, because most of a city is nodes without tags.
+const NO_TAGS = Object.freeze({});
+
 const reportTo = (done, work) => {
   try {
     work();
@@ -46,7 +49,7 @@ export const readPbf = async function* (bytes) {
   for await (const block of pipeline(bytes, parser, () => {})) {
     if (block[0]?.bbox) yield [toBounds(block[0].bbox)];
     if (!block[0]?.type) continue;
-    for (const element of block) element.tags ??= {};
+    for (const element of block) element.tags ??= NO_TAGS;
     yield block;
   }
 };

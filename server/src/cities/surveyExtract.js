@@ -28,8 +28,10 @@ export const surveyExtract = async (file, print) => {
     if (type === "node") stretch(extent, element);
     if (isRegion(tags))
       regions.push({ code: tags["ISO3166-2"], name: tags.name });
-    if (isVenue(tags) || isDistrict(tags) || isSettlement(tags))
-      wanted.push(element);
+    // A district's outline is usually cut short, so its middle would be wrong.
+    const isMarker =
+      type !== "relation" && (isDistrict(tags) || isSettlement(tags));
+    if (isMarker || isVenue(tags)) wanted.push(element);
     last = element;
     count += 1;
     if (count % PROGRESS_EVERY === 0)
