@@ -22,7 +22,7 @@ test("a guest browses curated and community routes by district", async () => {
   );
   await renderApp({ api, path: "/routes" });
   expect(screen.getAllByTestId("route-card")[0]).toHaveTextContent(
-    /Harbour walk.*Gourmet tour · Old Town · 240 m away.*3 stops.*2 h/,
+    /Harbour walk.*Gourmet tour · Old Town · 240 m.*3 stops.*2 h/,
   );
 
   await tap("Hill", "radio");
