@@ -59,6 +59,7 @@ export const receiptMakerPage = ({ name, date, venues }) => html`
         border-radius: 0.75rem;
         font: inherit;
         min-height: 44px;
+        min-width: 0;
         padding: 0 1rem;
       }
       button {

@@ -26,6 +26,8 @@ export const cleanReceiptImage = async (upload) => {
     throw refusal(415, "receipt_wrong_type");
 
   const { default: sharp } = await import("sharp");
+  // Its cache would keep uploads that are never seen again: about 90 MB of them.
+  sharp.cache(false);
   const image = sharp(upload, { limitInputPixels: false, failOn: "error" });
   const { width, height } = await image.metadata().catch(refuseAsDamaged);
   if (width * height > RECEIPT_MAX_PIXELS)

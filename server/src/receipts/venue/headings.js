@@ -3,12 +3,14 @@ import { skeleton, unspaced } from "../print.js";
 import { MENU_WORDS, TRIMMINGS, VENUE_TYPES } from "./vocabulary.js";
 
 const LETTERS_FOR_A_SLIP = 9;
+const LONGEST_HEADING = 120;
 const SHORTEST_LOCALITY = 5;
 
 const runOf = (...lists) => new RegExp(`^(?:${lists.flat().join("|")}){0,5}$`);
 
 const PADDING = runOf(TRIMMINGS, VENUE_TYPES);
 const DESCRIPTION = runOf(TRIMMINGS, VENUE_TYPES, MENU_WORDS);
+// The W of "Welcome" is often misread.
 const GREETING =
   /^\W*(\welcome ?to|(herzlich ?)?willkommen ?(beim?|im)|bienvenue ?(chez|au))/i;
 const COMPANY_NUMBER = /(#\s*\d+|[(（][^(（]*\d[^(（]*)\W*$/;
@@ -25,7 +27,8 @@ export const bareHeading = (line) =>
 export const headingsOf = (header) =>
   header
     .flatMap((line, row) => [line, `${line} ${header[row + 1] ?? ""}`])
-    .map((line) => unspaced(bareHeading(line)));
+    .map((line) => unspaced(bareHeading(line)))
+    .filter((heading) => heading.length <= LONGEST_HEADING);
 
 /** One misread letter inside a long name. At either end it makes another name: Maria, Mario. */
 const spells = (printed, core) =>

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
+import Row from "../../../components/atoms/Row/Row";
 import useStyles from "./styles";
 import { MAX_SCALE, pan, WHOLE, zoom } from "./zoom";
 
@@ -85,28 +86,25 @@ const Magnifier = ({ uri }) => {
           </View>
         </View>
       </GestureDetector>
-      <View style={styles.tools}>
+      <Row style={styles.tools}>
         <IconButton
           icon="add"
-          tone="white"
           label="Zoom in"
           disabled={view.scale === MAX_SCALE}
           onPress={() => step(BUTTON_STEP)}
         />
         <IconButton
           icon="remove"
-          tone="white"
           label="Zoom out"
           disabled={!isZoomed}
           onPress={() => step(1 / BUTTON_STEP)}
         />
         <IconButton
           icon="reload"
-          tone="white"
           label="Turn the photo"
           onPress={() => setTurns((turns + 1) % 4)}
         />
-      </View>
+      </Row>
     </>
   );
 };

@@ -1,12 +1,11 @@
-import IconButton from "../../../components/atoms/IconButton/IconButton";
-import Text from "../../../components/atoms/Text/Text";
+import { useState } from "react";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import QueryState from "../../../components/molecules/QueryState/QueryState";
 import Screen from "../../../components/molecules/Screen/Screen";
-import { useDeskCountsQuery } from "../../../store/reviews/desk";
 import { showNotice } from "../../../utils/toast";
 import useSettled from "../../../utils/useSettled";
 import { useDecideReceiptMutation, useHeldReceiptQuery } from "./api";
+import DecisionHeader from "./DecisionHeader";
 import useNextReceipt from "./useNextReceipt";
 import Workbench from "./Workbench";
 
@@ -32,7 +31,7 @@ const describeEnd = ({ error, currentData }) => {
 const ReceiptDecision = ({ route }) => {
   const { id } = route.params;
   const query = useHeldReceiptQuery(id);
-  const waiting = useDeskCountsQuery().data?.receipts;
+  const [lastOutcome, setLastOutcome] = useState("");
   const { asQueued, skip, finish } = useNextReceipt(id);
   const [sendDecision, { isLoading: isSending }] = useDecideReceiptMutation();
   const hasBeenSeen = useSettled(id, DOUBLE_TAP_MS) === id;
@@ -44,32 +43,20 @@ const ReceiptDecision = ({ route }) => {
   const decide = async (decision) => {
     const { data, error } = await sendDecision({ id, decision });
     if (error) return error.message;
-    showNotice(`Review of ${data.venue.name} ${data.review.status}.`);
+    const outcome = `Review of ${data.venue.name} ${data.review.status}.`;
+    // A toast would cover the reason why the next receipt was held.
+    if (skip) setLastOutcome(outcome);
+    else showNotice(outcome);
     finish();
     return null;
   };
 
-  const actions = (
-    <>
-      {waiting > 0 && (
-        <Text variant="small" tone="white">
-          {waiting} waiting
-        </Text>
-      )}
-      {skip && (
-        <IconButton
-          glass
-          icon="play-skip-forward"
-          label="Skip for now"
-          disabled={isSending}
-          onPress={skip}
-        />
-      )}
-    </>
+  const header = (
+    <DecisionHeader lastOutcome={lastOutcome} busy={isSending} onSkip={skip} />
   );
 
   return (
-    <Screen fixed title="Check receipt" actions={actions}>
+    <Screen fixed header={header}>
       {end && (
         <EmptyState
           {...end}

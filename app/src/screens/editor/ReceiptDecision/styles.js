@@ -1,7 +1,7 @@
 import createStyles from "../../../theme/createStyles";
 
 export default createStyles(
-  ({ centred, colours, gutter, size, touch, wideWidth }) => ({
+  ({ centred, colours, gutter, size, wideWidth }) => ({
     workbench: { ...centred(wideWidth), flex: 1, flexDirection: "row" },
     fill: { flex: 1 },
     facts: { gap: size(10), padding: gutter },
@@ -12,21 +12,15 @@ export default createStyles(
       borderRadius: size(14),
       backgroundColor: colours.line,
     },
-    photoAbove: { minHeight: size(360) },
+    photoAbove: { minHeight: size(400) },
     photoBeside: { flex: 1.15, margin: gutter, marginRight: 0 },
     frame: {
-      position: "absolute",
-      inset: 0,
+      flex: 1,
+      overflow: "hidden",
       alignItems: "center",
       justifyContent: "center",
     },
-    print: { pointerEvents: "none" },
-    tools: {
-      position: "absolute",
-      right: size(8),
-      bottom: size(8),
-      borderRadius: touch / 2,
-      backgroundColor: colours.backdrop,
-    },
+    print: { position: "absolute", pointerEvents: "none" },
+    tools: { justifyContent: "center", backgroundColor: colours.card },
   }),
 );
