@@ -4,6 +4,7 @@ import { amountsIn, digitsOf, plain } from "./print.js";
 
 // Only the hour's last digit: the one before it may belong to a date that touches the time.
 const TIME = /(\d: ?[0-5]\d)(?::\d\d)?/g;
+const TO_THE_SECOND = /\d:[0-5]\d:(?!00)[0-5]\d/g;
 const NUMBER = /(?<!\d|\d[.,:])\d{2,}(?![.,:]?\d)/g;
 const CARD_NUMBER = /[x*]{3}[ -]*\d+/g;
 
@@ -31,6 +32,7 @@ export const fingerprintReceipt = ({ lines }) => {
   return {
     days: digestAll(findDates(lines).flat()),
     times: digestAll(lines.flatMap(timesIn)),
+    seconds: digestAll(text.match(TO_THE_SECOND) ?? []),
     amounts: digestAll(amounts),
     total: digest(Math.max(0, ...amounts)),
     numbers: digestAll(text.match(NUMBER) ?? []),
@@ -43,11 +45,23 @@ const disagree = (a, b) => a.length > 0 && b.length > 0 && !share(a, b);
 
 const hasOwn = (a, b) => a.some((value) => !b.includes(value));
 
+const shareMost = (a, b) =>
+  2 * a.filter((value) => b.includes(value)).length >
+  Math.min(a.length, b.length);
+
+/** One till in one second: enough even when a crease hides the prices. */
+const printedAtOnce = (a, b) =>
+  share(a.days, b.days) &&
+  share(a.seconds, b.seconds) &&
+  shareMost(a.numbers, b.numbers);
+
 /**
  * Any one figure may be misread or cropped away, so two receipts count as different only when
  * they contradict each other in two ways.
  */
 export const isSameReceipt = (a, b) => {
+  if (printedAtOnce(a, b)) return true;
+
   const contradictions = [
     disagree(a.days, b.days),
     disagree(a.times, b.times),

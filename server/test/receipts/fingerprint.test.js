@@ -66,6 +66,16 @@ test("a second photo is the same receipt, with a digit misread, a line lost and 
   );
 });
 
+test("photos that show different prices of one receipt are known by its second", () => {
+  const lines = print({ time: "19:42:17" });
+  const heading = lines.slice(0, -3);
+  assert.equal(same(lines.slice(0, -1), [...heading, lines.at(-1)]), true);
+  assert.equal(
+    same(lines, ["Mira", "Bill 77", "08.04.2027 19:42:17", "Total  9.00"]),
+    false,
+  );
+});
+
 test("two unreadable photos aren't taken for one receipt", () => {
   assert.equal(same([], []), false);
 });
