@@ -1,8 +1,8 @@
+import { DAY_MS } from "@morselway/rules/venues/clock";
 import * as z from "zod";
 import { SetupError } from "../errors.js";
 import { httpProvider } from "./provider/httpProvider.js";
 
-const DAY_MS = 86_400_000;
 const CONNECTION = ["PLACES_URL", "PLACES_KEY", "PLACES_LABEL"];
 
 const days = z.coerce.number("must be a number of days").positive().max(36_500);
