@@ -1,4 +1,5 @@
-import { formatMinutes } from "../venues/clock.js";
+import { USUAL_START_TIMES } from "../routes/themes.js";
+import { addDays, formatMinutes } from "../venues/clock.js";
 
 const STEP_MINUTES = 30;
 
@@ -19,4 +20,13 @@ export const startTimesFor = (theme) => {
     { length: ((to - from) * 60) / STEP_MINUTES + 1 },
     (_, step) => formatMinutes(from * 60 + step * STEP_MINUTES),
   );
+};
+
+/** The start to offer at a wall clock's `{date, minutes}`: the usual time, else the next that suits, else tomorrow. */
+export const suggestStart = (theme, { date, minutes }) => {
+  const usual = USUAL_START_TIMES[theme];
+  const time = startTimesFor(theme).find(
+    (start) => start >= usual && start > formatMinutes(minutes),
+  );
+  return time ? { date, time } : { date: addDays(date, 1), time: usual };
 };

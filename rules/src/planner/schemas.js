@@ -2,6 +2,7 @@ import * as z from "zod";
 import { position, typedText } from "../input.js";
 import { leg, startTime, travelMode } from "../routes/schemas.js";
 import { THEMES } from "../routes/themes.js";
+import { STOPS } from "../routes/vocabulary.js";
 import { venue, venueId } from "../venues/schemas.js";
 import { OUTINGS, startTimesFor } from "./outings.js";
 
@@ -20,7 +21,7 @@ export const planInput = position
     mode: travelMode,
     // The venue ids of plans already seen, for "Another plan".
     earlierPlans: z
-      .array(z.array(venueId).max(12))
+      .array(z.array(venueId).max(STOPS.max))
       .max(REMEMBERED_PLANS)
       .default([]),
   })

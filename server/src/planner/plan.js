@@ -1,4 +1,6 @@
 import { PLAN_DAYS_AHEAD } from "@morselway/rules/planner/outings";
+import { toMinutes } from "@morselway/rules/routes/timetable";
+import { STOPS } from "@morselway/rules/routes/vocabulary";
 import { DAY_MS } from "@morselway/rules/venues/clock";
 import { readPreferences } from "../accounts/preferences.js";
 import { Refusal } from "../errors.js";
@@ -7,8 +9,6 @@ import { chooseStops } from "./chooseStops.js";
 import { layOutCourses } from "./courses.js";
 import { toDraft } from "./draft.js";
 import { findOptions } from "./options.js";
-
-const FEWEST_STOPS = 2;
 
 const checkDay = (date, now) => {
   const daysAhead = (Date.parse(date) - now) / DAY_MS;
@@ -23,11 +23,10 @@ const checkDay = (date, now) => {
 
 /** Leaves out one course after another, until each one left has a stop. */
 const fillCourses = async (context, wish, lacking = []) => {
-  const [hours, minutes] = wish.startTime.split(":").map(Number);
   const courses = [];
   for (const course of layOutCourses(
     wish.theme,
-    hours * 60 + minutes,
+    toMinutes(wish.startTime),
     lacking,
   )) {
     const options = await findOptions(context, wish, course);
@@ -36,7 +35,7 @@ const fillCourses = async (context, wish, lacking = []) => {
       options: options.filter(({ id }) => id !== wish.withoutId),
     });
   }
-  if (courses.length < FEWEST_STOPS) return null;
+  if (courses.length < STOPS.min) return null;
 
   const stops = await chooseStops(context, wish, courses);
   if (stops.length === courses.length) return { stops, lacking };

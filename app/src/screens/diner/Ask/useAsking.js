@@ -1,0 +1,45 @@
+import { questionInput } from "@morselway/rules/assistant";
+import { fieldErrors } from "@morselway/rules/input";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { AccessibilityInfo, Keyboard } from "react-native";
+import { useSelector } from "react-redux";
+import { useAskMutation } from "../../../store/assistant/chat";
+import { selectCentre } from "../../../store/discovery/place";
+import { showError } from "../../../utils/toast";
+import useAfterSignIn from "../../../utils/useAfterSignIn";
+
+/** The question being typed, and the one `unanswered`: `{text, error}` while it is out or has failed. */
+const useAsking = () => {
+  const navigation = useNavigation();
+  const centre = useSelector(selectCentre);
+  const [post, { isLoading, error, reset }] = useAskMutation();
+  const [typed, setTyped] = useState("");
+  const [sent, setSent] = useState(null);
+
+  const send = useAfterSignIn("Sign in to ask the assistant.", async (text) => {
+    Keyboard.dismiss();
+    setSent(text);
+    if (text === typed) setTyped("");
+    const answer = await post({ text, ...centre });
+    if (answer.data)
+      AccessibilityInfo.announceForAccessibility(answer.data.text);
+    if (answer.error?.code !== "offline") return;
+    showError("The assistant needs a connection. Your question is still here.");
+    setTyped((typedSince) => `${text} ${typedSince}`.trim());
+    reset();
+  });
+
+  return {
+    typed,
+    setTyped,
+    typingError:
+      typed.trim() && fieldErrors(questionInput, { text: typed }).text,
+    unanswered: isLoading || error ? { text: sent, error } : null,
+    isThinking: isLoading,
+    ask: (text) => (centre ? send(text) : navigation.navigate("ChoosePlace")),
+    forgetUnanswered: reset,
+  };
+};
+
+export default useAsking;
