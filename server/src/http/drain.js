@@ -14,14 +14,12 @@ const finishHandlers = (http) => {
   const running = new Set();
   http.addHook("onRoute", (route) => {
     const { handler } = route;
-    route.handler = async (request, reply) => {
+    // Not async: Fastify would end the answer of a handler that streams, such as a file's.
+    route.handler = (request, reply) => {
       const answer = handler(request, reply);
       running.add(answer);
-      try {
-        return await answer;
-      } finally {
-        running.delete(answer);
-      }
+      Promise.allSettled([answer]).then(() => running.delete(answer));
+      return answer;
     };
   });
   http.addHook("onClose", () => Promise.allSettled(running));
