@@ -27,7 +27,7 @@ export const serveTestCard = ({ http, context }) =>
           the Card tab choose “Scan cards”, then “Enter a code”, and paste this:
         </p>
         <p>
-          <textarea aria-label="Card code" cols="32" readonly>
+          <textarea aria-label="Card code" cols="32" rows="4" readonly>
 ${token}</textarea>
         </p>
         <p>Or show this to the scanner's camera. A code lasts two minutes.</p>

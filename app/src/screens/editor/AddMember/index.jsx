@@ -10,6 +10,8 @@ import { useAddMemberMutation } from "../../../store/perks/membersApi";
 import { showNotice } from "../../../utils/toast";
 import VenueChoice from "./VenueChoice";
 
+const TITLE = "Add a member";
+
 const AddMember = ({ navigation }) => {
   const [addMember] = useAddMemberMutation();
   const [venue, setVenue] = useState(null);
@@ -21,30 +23,31 @@ const AddMember = ({ navigation }) => {
   };
 
   return (
-    <Screen title="Add a member">
-      {venue ? (
-        <Card edge>
-          <VenueRow venue={venue}>
-            <Button
-              title="Change"
-              variant="plain"
-              compact
-              onPress={() => setVenue(null)}
-            />
-          </VenueRow>
-        </Card>
-      ) : (
-        <VenueChoice onChoose={setVenue} />
-      )}
+    <>
+      {!venue && <VenueChoice title={TITLE} onChoose={setVenue} />}
       {/* Hidden and not removed, so that changing the venue keeps the typed perk. */}
-      <Stack style={!venue && { display: "none" }}>
-        <PerkForm submitTitle="Add as a member" onSubmit={add} />
-        <Notice
-          icon="notifications"
-          text="The perk starts at once, and diners with member alerts on are told."
-        />
+      <Stack grow style={!venue && { display: "none" }}>
+        <Screen title={TITLE}>
+          {venue && (
+            <Card edge>
+              <VenueRow venue={venue}>
+                <Button
+                  title="Change"
+                  variant="plain"
+                  compact
+                  onPress={() => setVenue(null)}
+                />
+              </VenueRow>
+            </Card>
+          )}
+          <PerkForm submitTitle="Add as a member" onSubmit={add} />
+          <Notice
+            icon="notifications"
+            text="The perk starts at once, and diners with member alerts on are told."
+          />
+        </Screen>
       </Stack>
-    </Screen>
+    </>
   );
 };
 

@@ -39,7 +39,7 @@ const Viewfinder = ({ camera, isIdle, onCode }) => {
             <Path
               d={CORNERS}
               fill="none"
-              stroke={colours.white}
+              stroke={colours.tiles.saffron[0]}
               strokeWidth={2}
               strokeLinecap="round"
             />
