@@ -125,6 +125,20 @@ describe("Plan my day", () => {
     expect(screen.getByText("Place 4")).toBeOnTheScreen();
   });
 
+  test("a start that suits neither the outing nor the clock can't be sent", async () => {
+    await openPlanner();
+    await tap(/Evening out/, "radio");
+    await tap("An hour earlier");
+    await tap("An hour earlier");
+    expect(screen.getByText(/starts between 17:00 and 23:00/)).toBeVisible();
+
+    await tap("An hour later");
+    jest.setSystemTime(new Date("2027-02-13T17:00Z"));
+    await wait(30_000);
+    expect(screen.getByText(/That time has passed/)).toBeVisible();
+    expect(screen.getByRole("button", { name: "Make a plan" })).toBeDisabled();
+  });
+
   test("a refusal is shown until the wish changes", async () => {
     const api = await openPlanner();
     api.on("POST /plans", {}, () =>

@@ -21,10 +21,13 @@ const useAsking = () => {
     Keyboard.dismiss();
     setSent(text);
     if (text === typed) setTyped("");
-    const answer = await post({ text, ...centre });
-    if (answer.data)
-      AccessibilityInfo.announceForAccessibility(answer.data.text);
-    if (answer.error?.code !== "offline") return;
+    const { data: reply, error: failure } = await post({ text, ...centre });
+    if (failure?.code !== "offline") {
+      AccessibilityInfo.announceForAccessibility(
+        reply?.text ?? failure.message,
+      );
+      return;
+    }
     showError("The assistant needs a connection. Your question is still here.");
     setTyped((typedSince) => `${text} ${typedSince}`.trim());
     reset();

@@ -2,7 +2,7 @@ import { fieldErrors } from "@morselway/rules/input";
 import { suggestStart } from "@morselway/rules/planner/outings";
 import { planInput } from "@morselway/rules/planner/schemas";
 import { TRAVEL_MODES } from "@morselway/rules/routes/vocabulary";
-import { wallClock } from "@morselway/rules/venues/clock";
+import { formatMinutes, wallClock } from "@morselway/rules/venues/clock";
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import Button from "../../../components/atoms/Button/Button";
@@ -40,7 +40,12 @@ const WishForm = ({ centre, localClock, choices, setChoices, planning }) => {
     date: start.date,
     startTime: start.time,
   };
-  const startError = fieldErrors(planInput, wish)?.startTime;
+  const hasPassed =
+    `${start.date} ${start.time}` <
+    `${clock.date} ${formatMinutes(clock.minutes)}`;
+  const startError = hasPassed
+    ? "That time has passed. Choose a later time or day."
+    : fieldErrors(planInput, wish)?.startTime;
 
   const choose = (changes) => {
     setChoices({ ...choices, ...changes });

@@ -11,6 +11,6 @@ export default createStyles(({ colours, size }) => ({
     borderColor: colours.card,
   },
   chosen: { borderColor: colours.brand },
-  map: { height: size(200), borderRadius: size(14) },
+  map: { borderRadius: size(14) },
   action: { flexGrow: 1 },
 }));

@@ -19,6 +19,8 @@ import useOpenVenue from "../../../utils/useOpenVenue";
 const SPIN_MS = 3600;
 // Long enough to see where the pointer stopped.
 const PAUSE_MS = 1100;
+// Inside the first slice of any wheel, not on its edge.
+const AT_REST = -15;
 
 const tick = () => void Haptics.selectionAsync();
 
@@ -26,7 +28,7 @@ const tick = () => void Haptics.selectionAsync();
 const useSpin = () => {
   const openVenue = useOpenVenue();
   const isMotionReduced = useReducedMotion();
-  const rotation = useSharedValue(0);
+  const rotation = useSharedValue(AT_REST);
   const slice = useSharedValue(null);
   const [turn, setTurn] = useState(null);
 
