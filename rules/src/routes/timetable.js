@@ -17,7 +17,7 @@ import { USUAL_START_TIMES } from "./themes.js";
 /** Legs count in the minutes that they show, so that the times people read add up. */
 export const travelMinutes = wholeMinutes;
 
-const later = (instant, minutes) =>
+export const minutesAfter = (instant, minutes) =>
   new Date(instant.getTime() + minutes * MINUTE_MS);
 
 /**
@@ -29,8 +29,8 @@ export const buildTimetable = (route, startsAt) => {
   return pathOf(route).map((stop) => {
     const { venue, leg, skipped } = stop;
     const stayMinutes = stayMinutesAt(stop);
-    const arrivesAt = later(leavesAt, travelMinutes(leg?.seconds ?? 0));
-    if (!skipped) leavesAt = later(arrivesAt, stayMinutes);
+    const arrivesAt = minutesAfter(leavesAt, travelMinutes(leg?.seconds ?? 0));
+    if (!skipped) leavesAt = minutesAfter(arrivesAt, stayMinutes);
     return {
       ...stop,
       stayMinutes,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@morselway/rules/venues/clock";
+import { minutesAfter } from "@morselway/rules/routes/timetable";
 import { openStateDuring } from "@morselway/rules/venues/hours";
 import { findNearby } from "../venues/nearby.js";
 import { readVenue } from "../venues/read.js";
@@ -23,7 +23,7 @@ export const findSwaps = async (
 ) => {
   const stop = await readVenue(context, venueId);
   const arrivesAt = new Date(query.arrivesAt);
-  const leavesAt = new Date(arrivesAt.getTime() + stayMinutes * MINUTE_MS);
+  const leavesAt = minutesAfter(arrivesAt, stayMinutes);
   const { venues } = await findNearby(context, {
     lat: stop.lat,
     lng: stop.lng,
