@@ -83,6 +83,15 @@ test("a code that comes back later is checked again, and not left under Redeemed
   expect(screen.queryByText("Redeemed")).toBeNull();
 });
 
+test("so is the renewed code of a card that never leaves the picture", async () => {
+  const api = await openScanner();
+  await film(NORA);
+  await tap("Confirm redemption");
+  await film(...Array(25).fill(makeCardToken("Nora", 2)));
+  expect(api.received(PREVIEW)).toHaveLength(2);
+  expect(screen.queryByText("Redeemed")).toBeNull();
+});
+
 test("each refusal has its own headline, and a stranger's code stays on the phone", async () => {
   const api = await openScanner();
   await film("WIFI:S:Home;P:secret;;");

@@ -5,6 +5,7 @@ import {
 } from "@morselway/rules/perks/card";
 
 const OUT_OF_VIEW_MS = 4000;
+const JUST_SERVED_MS = 6000;
 
 export const READY = { step: "ready" };
 
@@ -25,11 +26,10 @@ export const createTill = ({ preview, confirm, onChange }) => {
     moveTo({ step: "eligible", offer, held: true, busy: true });
     const { data, error } = await confirm({ token, scanId: offer.scanId });
     if (data) {
-      const holder = cardHolderOf(token);
-      lastSeen.set(holder, performance.now());
       return moveTo({
         step: "redeemed",
-        holder,
+        token,
+        servedAt: performance.now(),
         offer: { ...offer, perkText: data.perkText },
       });
     }
@@ -70,8 +70,10 @@ export const createTill = ({ preview, confirm, onChange }) => {
 
     // A card that was just served renews its code, perhaps while still held up.
     const wasJustServed =
-      cardHolderOf(code) === state.holder && lastSeen.has(state.holder);
-    if (wasJustServed) lastSeen.set(state.holder, now);
+      state.step === "redeemed" &&
+      code !== state.token &&
+      cardHolderOf(code) === cardHolderOf(state.token) &&
+      now - state.servedAt < JUST_SERVED_MS;
 
     const isNew = !lastSeen.has(code);
     if (isNew && (state.held || wasJustServed)) return;
