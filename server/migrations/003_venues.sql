@@ -17,6 +17,11 @@ create function label_mask(labels text[]) returns bigint
 immutable parallel safe
 return (select coalesce(bit_or(1::bigint << (hashtext(label) & 63)), 0) from unnest(labels) as label);
 
+-- The first letters of some labels, as numbers, from the lowest to the highest.
+create function initials(labels text[]) returns int4range
+immutable parallel safe
+return (select int4range(coalesce(min(ascii(label)), 0), coalesce(max(ascii(label)), 0), '[]') from unnest(labels) as label);
+
 create table cities (
   id integer primary key generated always as identity,
   name text not null,
@@ -72,6 +77,8 @@ create table venues (
 
   -- A strip of latitude, about 280 m wide.
   band integer not null generated always as (floor(lat * 400)) stored,
+  cuisine_from smallint not null generated always as (lower(initials(cuisine))) stored,
+  cuisine_before smallint not null generated always as (upper(initials(cuisine))) stored,
   labels bigint not null generated always as (label_mask(cuisine || tags || atmosphere)) stored,
   search_text text not null,
   -- opening_hours on the venue's clock: minutes since Monday, then minutes since 1970.
@@ -91,11 +98,12 @@ create table venues (
 
 -- A circle is a run of longitudes in each of a few bands. The index holds what a search filters
 -- and sorts on, so that only a page's own rows are read from the table.
-create index venues_by_band on venues (band, lng, price_key)
+create index venues_by_band on venues (band, lng, price_key, cuisine_from, cuisine_before)
   include (app_tenths, external_tenths, key, labels, lat, point, cuisine, atmosphere, tags)
   where listed;
 
-create index venues_top_rated on venues (band, lng, price_key, app_tenths, external_tenths)
+create index venues_top_rated
+  on venues (band, lng, price_key, cuisine_from, cuisine_before, app_tenths, external_tenths)
   include (key, labels, point, cuisine, atmosphere, tags)
   where listed and greatest(app_tenths, external_tenths) >= 45;
 

@@ -40,7 +40,9 @@ test("an editor closes one venue and adds another, and diners see both changes",
   await page.getByRole("checkbox", { name: "With a view" }).click();
   await field("Monday").fill("9-5");
   await button("Add venue").click();
-  await expect(page.getByText(/24-hour clock/)).toBeVisible();
+  await expect(
+    page.getByText(/^Give hours on the 24-hour clock/),
+  ).toBeVisible();
   await checkScreen(page, "venue-form-errors");
   await field("Monday").fill("all day");
   await button("Copy to every day").click();

@@ -16,7 +16,7 @@ const optionalText = (label, max, pattern, error) =>
 const dayText = typedText("A day's hours", { max: 80 }).refine(
   (text) => readDay(text) !== null,
   {
-    error: "Use the 24-hour clock, like 12:00-15:00, 18:00-01:00.",
+    error: "Give hours on the 24-hour clock, like 12:00-15:00, 18:00-01:00.",
   },
 );
 

@@ -38,6 +38,19 @@ export const isInside = (circle, bind) => {
   return `${chordTo(circle, bind)} <= ${bind(chord)}`;
 };
 
+// Looser than the filters, but the index tests ranges by itself, which is several times quicker.
+const rangesOf = ({ budget, cuisine }, bind) => {
+  const [least, most] = [Math.min, Math.max].map(
+    (pick) => (numbers) => once(`${bind(pick(...numbers))}::smallint`),
+  );
+  const initials = cuisine?.map((id) => id.charCodeAt(0));
+  return [
+    budget?.length && `price_key between ${least(budget)} and ${most(budget)}`,
+    initials?.length &&
+      `cuisine_from <= ${most(initials)} and cuisine_before > ${least(initials)}`,
+  ];
+};
+
 /** SQL: the venue is in the query's circle and passes its filters: AND across groups, OR within one. */
 export const isMatch = (query, now, bind) => {
   const { budget, matchAll, kinds, q } = query;
@@ -63,9 +76,7 @@ export const isMatch = (query, now, bind) => {
   return [
     !query.withClosed && "listed",
     isInBox(query, bind),
-    // The index tests a range by itself, which is several times quicker.
-    budget?.length &&
-      `price_key between ${once(`${bind(Math.min(...budget))}::smallint`)} and ${once(`${bind(Math.max(...budget))}::smallint`)}`,
+    ...rangesOf(query, bind),
     // As one expression, the planner keeps their order.
     `(${cheapestFirst.filter(Boolean).join(" and ")}) is true`,
   ]

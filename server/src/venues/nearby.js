@@ -64,7 +64,7 @@ export const findNearby = async (
     last.key,
   ]);
   const instant = context.now();
-  const venues = rows.map(({ shortfall, chord, key, ...row }) =>
+  const venues = rows.map((row) =>
     Object.assign(toVenue(row, instant), {
       distanceMeters: Math.round(distanceMeters(query, row)),
     }),

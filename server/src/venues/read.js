@@ -5,9 +5,17 @@ export const PUBLIC_COLUMNS =
   "id, lat, lng, card, external_rating, external_rating_count, app_rating, verified_count, perk";
 
 /** A row of PUBLIC_COLUMNS as the API's venue. */
-export const toVenue = ({ card, ...columns }, instant) =>
-  Object.assign(card, columns, {
-    utcOffsets: utcOffsetsOf(card.timeZone, instant),
+export const toVenue = (row, instant) =>
+  Object.assign(row.card, {
+    id: row.id,
+    lat: row.lat,
+    lng: row.lng,
+    externalRating: row.externalRating,
+    externalRatingCount: row.externalRatingCount,
+    appRating: row.appRating,
+    verifiedCount: row.verifiedCount,
+    perk: row.perk,
+    utcOffsets: utcOffsetsOf(row.card.timeZone, instant),
   });
 
 /** In the order asked for, closed ones included. Unknown ids are left out. */

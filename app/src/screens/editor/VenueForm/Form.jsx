@@ -11,6 +11,10 @@ import Receipts from "./Receipts";
 import useVenueForm from "./useVenueForm";
 import Whereabouts from "./Whereabouts";
 
+// The field itself may be scrolled out of sight.
+const summarise = ([first, ...others]) =>
+  `Not saved. ${first}${others.length > 0 ? ` Check ${countOf(others.length, "other field")} too.` : ""}`;
+
 const Form = ({ title, venue }) => {
   const form = useVenueForm(venue);
   const area = useArea();
@@ -21,7 +25,7 @@ const Form = ({ title, venue }) => {
         <Notice
           tone="danger"
           icon="alert-circle"
-          text={`Check ${countOf(form.problems.length, "marked field")} to save.`}
+          text={summarise(form.problems)}
         />
       )}
       <Button
