@@ -1,8 +1,8 @@
 import { distanceMeters } from "@morselway/rules/geo";
 import { estimateLeg } from "@morselway/rules/routes/legs";
-import { travelMinutes } from "@morselway/rules/routes/timetable";
+import { minutesAfter, travelMinutes } from "@morselway/rules/routes/timetable";
 import { toInstant } from "@morselway/rules/venues/clock";
-import { minutesAfter, weighVisit } from "./visit.js";
+import { weighVisit } from "./visit.js";
 
 const STARTS_WEIGHED = 60;
 const STARTS_TRIED = 3;

@@ -1,4 +1,5 @@
-import { MINUTE_MS, toInstant } from "@morselway/rules/venues/clock";
+import { minutesAfter } from "@morselway/rules/routes/timetable";
+import { toInstant } from "@morselway/rules/venues/clock";
 import { openStateDuring } from "@morselway/rules/venues/hours";
 import { merit } from "../assistant/choosing.js";
 
@@ -59,9 +60,6 @@ const blemishCost = (
     COSTS.star * merit(venue)
   );
 };
-
-export const minutesAfter = (instant, minutes) =>
-  new Date(instant.getTime() + minutes * MINUTE_MS);
 
 /** A stop for `course` at `venue` after `stops`, with what it misses and costs; null if it can't be. */
 export const weighVisit = (wish, course, { venue, arrivesAt, stops = [] }) => {
