@@ -30,7 +30,7 @@ export const fingerprintReceipt = ({ lines }) => {
   const text = plain(lines.join("\n")).replace(CARD_NUMBER, " ");
   const amounts = lines.flatMap(amountsIn).filter(Boolean);
   return {
-    days: digestAll(findDates(lines).flat()),
+    days: digestAll(findDates(lines).stamped),
     times: digestAll(lines.flatMap(timesIn)),
     seconds: digestAll(text.match(TO_THE_SECOND) ?? []),
     amounts: digestAll(amounts),

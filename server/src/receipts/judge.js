@@ -1,5 +1,5 @@
 import { judgeDate } from "./dates/judgeDate.js";
-import { amountsIn } from "./print.js";
+import { isPriced } from "./print.js";
 import { findPrintedName, matchNames } from "./venue/names.js";
 import { matchPremises } from "./venue/premises.js";
 import { findPrintedTaxNumber, printsTaxNumber } from "./venue/taxNumbers.js";
@@ -22,7 +22,7 @@ export const judgeReceipt = ({ reading: { lines }, venue, submittedOn }) => {
     venue.country,
     submittedOn,
   );
-  const hasAmount = lines.some((line) => amountsIn(line).length > 0);
+  const hasAmount = lines.some(isPriced);
   const holds = [dateHold, judgeVenue(lines, venue), !hasAmount && "no_amount"];
 
   return {

@@ -35,9 +35,11 @@ export const amountsIn = (line) => {
   return amounts.map((amount) => Number(digitsOf(amount)));
 };
 
+export const isPriced = (line) => amountsIn(line).length > 0;
+
 /** The lines above the first price, where a till prints whose it is. */
 export const headerOf = (lines) => {
   const top = lines.slice(0, HEADER_LINES);
-  const firstPrice = top.findIndex((line) => amountsIn(line).length > 0);
+  const firstPrice = top.findIndex(isPriced);
   return firstPrice < 0 ? top : top.slice(0, firstPrice);
 };

@@ -85,6 +85,37 @@ test("an old receipt isn't saved by a recent date in words that we don't know", 
   ]);
 });
 
+const holdsByFooter = (...footer) => judge({ stamp: [], footer }).holds;
+
+test("with its own date folded away, a receipt takes none from the small print", () => {
+  for (const footer of [
+    ["Returns accepted up to 03/04/2027"],
+    ["Tell us how we did by", "03/04/2027"],
+    ["Jazz night 03/04/2027 20:00"],
+    ["Etu on käytettävissä 3.4.2027 asti"],
+    ["Valid until", "Saturday 3 April 2027"],
+  ])
+    assert.deepEqual(holdsByFooter(...footer), ["no_date"], footer[0]);
+});
+
+test("a till may print its date below the prices", () => {
+  for (const footer of [
+    ["Datum: 08.04.2027"],
+    ["Closed 08/04/2027 19:42"],
+    ["Closed 08/04/2027 20:00:17"],
+    ["0168 08/04/2027 20:00"],
+    ["8 April 2027", "20:00"],
+  ])
+    assert.deepEqual(holdsByFooter(...footer), [], footer[0]);
+});
+
+test("an old date counts against a receipt, also beside a deadline's word", () => {
+  assert.deepEqual(
+    dated(["Voucher 4471  15/01/2027 19:42", "Jazz night 03/04/2027"], "FR"),
+    ["2027-04-03", "unclear_date"],
+  );
+});
+
 test("a receipt passes from its own day to day 30, however its date is printed", () => {
   const formats = fc.constantFrom(
     ["DE", (y, m, d) => `${d}.${m}.${y}`],

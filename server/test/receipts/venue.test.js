@@ -122,6 +122,41 @@ for (const [address, printed] of [
     );
   });
 
+test("an unknown branch is held, though it shares the street, the phone or the head office", () => {
+  const venue = {
+    address: "14 Mill Road, Kingsbridge",
+    phone: "0800 555 0100",
+  };
+  for (const receipt of [
+    { header: ["Casa Verde", "310 Mill Road"] },
+    { header: ["Casa Verde", "4 Mill Road"] },
+    { header: ["Casa Verde", "88 Harbour St", venue.phone] },
+    {
+      header: ["Casa Verde", "88 Harbour St"],
+      footer: ["Registered office: 14 Mill Road"],
+    },
+  ])
+    assert.deepEqual(
+      judge({ venue, ...receipt }).holds,
+      ["other_branch"],
+      receipt.header.join(),
+    );
+});
+
+test("a neighbour in the same building doesn't name the venue by its street or a dish", () => {
+  const address = "Belvedereallee 5, 52070 Aachen";
+  for (const name of ["Belvedere", "Margherita"])
+    assert.deepEqual(
+      judge({
+        venue: { name, address },
+        header: ["Casa Verde", ...address.split(", ")],
+        items: ["Pizza Margherita  9,50"],
+      }).holds,
+      ["venue_not_found"],
+      name,
+    );
+});
+
 test("the only branch needn't print its address", () => {
   assert.deepEqual(
     holdsAt(

@@ -1,4 +1,5 @@
 import { plain } from "../print.js";
+import { isStamp } from "./isStamp.js";
 import { monthNamed } from "./months.js";
 
 const MONTH_FIRST = new Set("US PR GU AS VI MP FM MH PW".split(" "));
@@ -36,8 +37,6 @@ const PATTERNS = [
 ];
 
 const TWELVE_HOUR_CLOCK = /\d:\d\d ?[ap]\.?m/;
-const DEADLINE =
-  /valid|expir|\bexp\b|until|(?<!drive.?)thr(u|ough)|before|redeem|coupon|voucher|\boffer|\bends\b|use ?by|gultig|gutschein|\bbis\b|valable|jusqu|hasta|caduca|scade|geldig|giltig|voimassa|gecerli|wazne/;
 
 const dayOf = (year, month, day) => {
   const date = new Date(Date.UTC(2000 + (year % 100), month - 1, day));
@@ -66,23 +65,21 @@ const daysMeant = (parts, till) => {
   return [...new Set(days.filter(Boolean))];
 };
 
-/** "Valid until" stands before its date, or on the line above when the date begins a line. */
-const isDeadline = (before, lineAbove = "") =>
-  DEADLINE.test(before) ||
-  (before.trim() === "" && DEADLINE.test(lineAbove.replace(/.*\d/, "")));
-
-/** The dates on a receipt, other than deadlines. Each is a list of the days it may mean, likeliest first. */
+/**
+ * The days that a receipt's dates may mean, each date's likeliest first: `stamped` for when it was
+ * printed, `mentioned` for deadlines and other small print.
+ */
 export const findDates = (printedLines, country) => {
   const lines = printedLines.map(plain);
   const twelveHour = lines.some((line) => TWELVE_HOUR_CLOCK.test(line));
 
-  return lines
-    .flatMap((line, row) =>
-      PATTERNS.flatMap((each) => [...line.matchAll(each)])
-        .filter(
-          ({ index }) => !isDeadline(line.slice(0, index), lines[row - 1]),
-        )
-        .map(({ groups }) => daysMeant(groups, { country, twelveHour })),
-    )
-    .filter((days) => days.length > 0);
+  const [stamped, mentioned] = [[], []];
+  for (const [row, line] of lines.entries())
+    for (const match of PATTERNS.flatMap((each) => [...line.matchAll(each)])) {
+      const before = line.slice(0, match.index);
+      const after = line.slice(match.index + match[0].length);
+      const days = isStamp(lines, { row, before, after }) ? stamped : mentioned;
+      days.push(...daysMeant(match.groups, { country, twelveHour }));
+    }
+  return { stamped, mentioned };
 };

@@ -10,15 +10,16 @@ export const judgeDate = (lines, country, submittedOn) => {
   const within = (age) => (day) => day >= addDays(submittedOn, -age);
   const isRecent = within(RECEIPT_VALID_DAYS);
 
-  const days = findDates(lines, country).flat();
-  if (days.length === 0) return { receiptDate: null, hold: "no_date" };
+  const { stamped, mentioned } = findDates(lines, country);
+  if (stamped.length === 0) return { receiptDate: null, hold: "no_date" };
 
   // It can't have been printed on a day that is still to come.
-  const past = days.filter((day) => day <= submittedOn);
-  if (past.length === 0) return { receiptDate: days[0], hold: "future_date" };
+  const past = stamped.filter((day) => day <= submittedOn);
+  if (past.length === 0)
+    return { receiptDate: stamped[0], hold: "future_date" };
   if (!past.some(isRecent)) return { receiptDate: past[0], hold: "too_old" };
 
-  const plausible = past.filter(within(ANCIENT_DAYS));
+  const plausible = [...past, ...mentioned].filter(within(ANCIENT_DAYS));
   return {
     receiptDate: plausible[0],
     hold: plausible.every(isRecent) ? null : "unclear_date",

@@ -1,5 +1,5 @@
 import { spellings } from "@morselway/rules/fold";
-import { headerOf, skeleton, wordsOf } from "../print.js";
+import { headerOf, isPriced, skeleton, wordsOf } from "../print.js";
 import { bareHeading, headingsOf, isHeadingFor } from "./headings.js";
 import {
   MENU_WORDS,
@@ -69,21 +69,24 @@ const matchName = (name, lines, whereabouts) => {
 
   const isLong = name.core.length >= SHORTEST_NAME;
   // Every receipt in Berlin says "Berlin", so that alone is not Café Berlin.
-  const standsOut = isLong && !whereabouts.includes(name.core);
+  const isInAddress = whereabouts.includes(name.core);
   const top = name.oneWord
     ? headingsIn(header.slice(0, LINES_FOR_ONE_WORD))
     : headings;
-  if (standsOut && top.length > 0) return "sure";
+  if (isLong && !isInAddress && top.length > 0) return "sure";
 
-  return skeleton((isLong ? lines : header).join(" ")).includes(name.core)
-    ? "weak"
-    : null;
+  // A neighbour's receipt has the same street, and may have the name as a dish.
+  const searched = (isLong ? lines : header).filter((line) =>
+    isInAddress ? !/\d/.test(line) : !isPriced(line),
+  );
+  return skeleton(searched.join(" ")).includes(name.core) ? "weak" : null;
 };
 
-/** A name that an editor saved may be short or common, as long as the receipt opens with it. */
-const opensWith = (lines, savedName) =>
-  couldBeAName(savedName) &&
-  skeleton(bareHeading(wordedHeader(lines)[0] ?? "")) === skeleton(savedName);
+/** A test of whether a name is all of the receipt's first line. */
+export const opensWith = (lines) => {
+  const opening = skeleton(bareHeading(wordedHeader(lines)[0] ?? ""));
+  return (name) => skeleton(name) === opening && couldBeAName(name);
+};
 
 /**
  * "sure" when a whole header line is one of the venue's names and could be nothing else; "weak"
@@ -93,7 +96,8 @@ export const matchNames = (
   { name, receiptNames = [], address, district, city },
   lines,
 ) => {
-  if (receiptNames.some((saved) => opensWith(lines, saved))) return "sure";
+  // A name that an editor saved may be short or common, as long as the receipt opens with it.
+  if (receiptNames.some(opensWith(lines))) return "sure";
 
   const whereabouts = skeleton([address, district, city].join(" "));
   const matches = [name, ...receiptNames.map(bareHeading)]

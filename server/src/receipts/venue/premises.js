@@ -1,5 +1,6 @@
-import { amountsIn, digitsOf, plain, skeleton } from "../print.js";
-import { parseAddress, printsAnAddress } from "./streets.js";
+import { digitsOf, headerOf, isPriced, plain, skeleton } from "../print.js";
+import { opensWith } from "./names.js";
+import { findAddressLines, parseAddress } from "./streets.js";
 
 // The end of a phone number is the same with or without its country and area codes.
 const PHONE_DIGITS = 7;
@@ -28,14 +29,25 @@ const findMarks = (place, lines) => {
   return marks;
 };
 
+/** Branches share streets, phone lines and a head office in the small print, but not the door in the header. */
+const printsAnotherAddress = (venue, lines) => {
+  const { keys, number } = parseAddress(venue.address);
+  const marks = findMarks(venue, headerOf(lines).map(plain));
+  if (keys.length === 0 || marks.has(number ? "door" : "street")) return false;
+
+  const ownParts = venue.address.split(",").map(skeleton);
+  return findAddressLines(lines, venue.name).some(
+    (line) => !ownParts.includes(skeleton(line)),
+  );
+};
+
 /**
  * `atTheDoor`: the receipt prints the venue's own house or phone number.
- * `maybeElsewhere`: it prints another address, or nothing tells this branch from the others.
+ * `maybeElsewhere`: it prints another address, or nothing tells the venue from its branches, or from
+ * a neighbour whose name it opens with.
  */
 export const matchPremises = (venue, lines) => {
-  const unpriced = lines
-    .filter((line) => amountsIn(line).length === 0)
-    .map(plain);
+  const unpriced = lines.filter((line) => !isPriced(line)).map(plain);
   const own = findMarks(venue, unpriced);
 
   const fitsAsWell = (branch) => {
@@ -45,14 +57,17 @@ export const matchPremises = (venue, lines) => {
       marks.some(([kind, value]) => own.get(kind) !== value)
     );
   };
-  const printsAnother =
-    own.size === 0 &&
-    parseAddress(venue.address).keys.length > 0 &&
-    printsAnAddress(lines, venue.name);
+
+  const { otherBranches = [], neighbours = [] } = venue;
+  const isFirstLine = opensWith(lines);
+  const rivals = [
+    ...otherBranches,
+    ...neighbours.filter(({ name }) => isFirstLine(name)),
+  ];
 
   return {
     atTheDoor: own.has("door") || own.has("phone"),
     maybeElsewhere:
-      printsAnother || (venue.otherBranches ?? []).some(fitsAsWell),
+      printsAnotherAddress(venue, lines) || rivals.some(fitsAsWell),
   };
 };

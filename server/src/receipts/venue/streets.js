@@ -52,13 +52,14 @@ const looksLikeAnAddress = (line) => {
   return (
     SHAPES.some((shape) => shape.test(line)) &&
     !words.some(isOneOf(TILL_WORDS)) &&
-    findDates([line]).length === 0
+    findDates([line]).stamped.length === 0
   );
 };
 
-export const printsAnAddress = (lines, venueName) =>
+/** The header lines that read like a part of an address. */
+export const findAddressLines = (lines, venueName) =>
   headerOf(lines)
     .slice(0, ADDRESS_LINES)
     .filter((line) => !skeleton(line).startsWith(skeleton(venueName)))
     .map(plain)
-    .some(looksLikeAnAddress);
+    .filter(looksLikeAnAddress);
