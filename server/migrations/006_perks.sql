@@ -10,7 +10,7 @@ create table member_businesses (
 
 create index on member_businesses (joined_at);
 
-create index venues_with_perks on venues using gist (point) where listed and perk is not null;
+create index venues_with_perks on venues using gist (point) where perk is not null and status <> 'closed_for_good';
 
 alter table users
   add foreign key (staff_business_id) references member_businesses,

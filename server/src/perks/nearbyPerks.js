@@ -5,13 +5,13 @@ import { PUBLIC_COLUMNS, toVenue } from "../venues/read.js";
 
 const sortKey = z.tuple([z.number(), z.int()]);
 
-/** Venues with a running perk, nearest first, however far away. */
+/** Venues with a running perk, nearest first, however far away, also those that a purge took out of Discover. */
 export const findNearbyPerks = async ({ db, now }, query) => {
   const after = readCursor(query.cursor, sortKey) ?? [-1, 0];
   const found = await db.rows(
     `select ${PUBLIC_COLUMNS}, key, chord from (
        select key, point <-> earth_point($1, $2) as chord from venues
-       where listed and perk is not null and (point <-> earth_point($1, $2), key) > ($3, $4)
+       where perk is not null and status <> 'closed_for_good' and (point <-> earth_point($1, $2), key) > ($3, $4)
        order by chord fetch first ($5) rows with ties
      ) nearest join venues using (key)
      order by chord, key limit $5`,

@@ -1,4 +1,4 @@
-import { forgetFacts } from "../venues/facts.js";
+import { forgetPlaces } from "./forgetPlaces.js";
 import { purgeBefore } from "./settings.js";
 
 const BATCH = 500;
@@ -30,7 +30,7 @@ const purgeBatch = (context, before) =>
       "select from venues where id = any($1) order by id for update",
       [ids],
     );
-    await forgetFacts({ ...context, db: tx }, "provider", ids);
+    await forgetPlaces({ ...context, db: tx }, ids);
     await tx.run("delete from place_photos where venue_id = any($1)", [ids]);
     const isUnused = (await referencesToVenues(tx)).map(
       ({ query }) => `not exists (${query})`,

@@ -1,7 +1,7 @@
 import { addJob } from "../jobs/addJob.js";
 import { trySpend } from "../system/rateLimit.js";
-import { forgetFacts } from "../venues/facts.js";
 import { callProvider, shareOf } from "./budget.js";
+import { forgetPlaces } from "./forgetPlaces.js";
 import { savePlaces, toPlaceId } from "./savePlaces.js";
 import { staleBefore } from "./settings.js";
 
@@ -60,8 +60,7 @@ export const refreshPlace = async (context, { venueId, share }) => {
     );
 
   const called = await read(placeId);
-  if (called?.answer === null)
-    await forgetFacts(context, "provider", [venueId]);
+  if (called?.answer === null) await forgetPlaces(context, [venueId]);
 
   let place = called?.answer;
   for (let moves = 0; place; moves += 1) {

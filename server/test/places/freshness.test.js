@@ -98,3 +98,45 @@ test("a purge leaves other sources' facts, and the id, name and position of what
     ["p_n0", "p_n1", "p_n2", "p_n3", "p_n4", imported.id],
   );
 });
+
+test("a purge doesn't reopen an imported venue that the provider knew had closed", async (t) => {
+  const { server, api } = await startWithProvider(t, streetOf(1));
+  const { id } = await addVenue(server, { name: "Number 0" });
+  await look(server);
+  api.places[0].businessStatus = "CLOSED_PERMANENTLY";
+  server.clock.advance({ days: 8 });
+  assert.deepEqual(await settled(server), []);
+
+  for (let purges = 0; purges < 2; purges += 1) {
+    server.clock.advance({ days: 31 });
+    await server.runScheduled("purgePlaces");
+    assert.deepEqual(await settled(server), []);
+    assert.equal((await read(server, id)).externalRating, null);
+  }
+
+  api.places[0].businessStatus = "OPERATIONAL";
+  server.clock.advance({ days: 8 });
+  assert.deepEqual(
+    (await settled(server)).map((venue) => venue.id),
+    [id],
+  );
+});
+
+test("a member known only from the provider stays among the perks after a purge", async (t) => {
+  const { server } = await startWithProvider(t, streetOf(1));
+  await look(server);
+  const editor = await server.signIn({ role: "editor" });
+  await editor.post("/member-businesses", {
+    venueId: "p_n0",
+    perkText: "10% off",
+    perkLimitPerDay: 1,
+  });
+  server.clock.advance({ days: 31 });
+  await server.runScheduled("purgePlaces");
+
+  const { venues } = (await server.guest.get("/perks", CENTRE)).body;
+  assert.deepEqual(
+    venues.map(({ id }) => id),
+    ["p_n0"],
+  );
+});
