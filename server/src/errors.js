@@ -10,3 +10,6 @@ export class Refusal extends Error {
 
 /** Something the operator must put right. The message says how. */
 export class SetupError extends Error {}
+
+export const noLongerThere = () =>
+  new Refusal(404, "not_found", "That is no longer there.");

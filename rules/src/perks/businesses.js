@@ -2,7 +2,7 @@ import * as z from "zod";
 import { pageQuery, positionQuery, typedText } from "../input.js";
 import { venue, venueId } from "../venues/schemas.js";
 
-export const PERK_TEXT_MAX = 60;
+const PERK_TEXT_MAX = 60;
 export const PERK_LIMIT = { min: 1, max: 20 };
 
 export const perkInput = z.object({

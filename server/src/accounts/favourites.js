@@ -1,6 +1,7 @@
 import { MAX_FAVOURITES } from "@morselway/rules/accounts/favourites";
 import { Refusal } from "../errors.js";
 import { readVenue, readVenues } from "../venues/read.js";
+import { lockUser } from "./users.js";
 
 /** Newest first, closed places included. */
 export const listFavourites = async (context, userId) => {
@@ -16,7 +17,7 @@ export const listFavourites = async (context, userId) => {
 export const addFavourite = async (context, userId, venueId) => {
   await readVenue(context, venueId);
   await context.db.transaction(async (tx) => {
-    await tx.run("select from users where id = $1 for no key update", [userId]);
+    await lockUser(tx, userId);
     const others = await tx.row(
       "select count(*) from favourites where user_id = $1 and venue_id <> $2",
       [userId, venueId],

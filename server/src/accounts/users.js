@@ -1,4 +1,4 @@
-import { Refusal } from "../errors.js";
+import { noLongerThere, Refusal } from "../errors.js";
 
 const UNIQUE_VIOLATION = "23505";
 
@@ -11,11 +11,18 @@ export const findOrCreateUser = ({ db, now }, email) =>
     [email, now()],
   );
 
-export const renameUser = (db, userId, displayName) =>
-  db.row("update users set display_name = $2 where id = $1 returning *", [
-    userId,
-    displayName,
-  ]);
+/** One user's writes take turns, in every process, until the transaction ends. */
+export const lockUser = (tx, userId) =>
+  tx.run("select from users where id = $1 for no key update", [userId]);
+
+export const renameUser = async (db, userId, displayName) => {
+  const renamed = await db.row(
+    "update users set display_name = $2 where id = $1 returning *",
+    [userId, displayName],
+  );
+  if (!renamed) throw noLongerThere();
+  return renamed;
+};
 
 export const grantEditor = async (context, email) => {
   const { id } = await findOrCreateUser(context, email);

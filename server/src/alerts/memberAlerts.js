@@ -2,17 +2,18 @@ import {
   announceMembers,
   MEMBERS_NAMED_IN_ALERT,
 } from "@morselway/rules/perks/alerts";
+import { noLongerThere } from "../errors.js";
 
 // A new phone has no cursor, and shouldn't hear last year's news.
 const NEWS_DAYS = 14;
 
 /** `pushEndpoint` is an opaque id. It is stored, and never contacted. */
-export const saveSubscription = (
+export const saveSubscription = async (
   { db, now },
   userId,
   { memberAlerts, pushEndpoint },
-) =>
-  db.row(
+) => {
+  const saved = await db.row(
     `update users set
        member_alerts = $2,
        push_endpoint = case when $2 then coalesce($3, push_endpoint) end,
@@ -20,6 +21,9 @@ export const saveSubscription = (
      where id = $1 returning member_alerts, push_endpoint`,
     [userId, memberAlerts, pushEndpoint, now()],
   );
+  if (!saved) throw noLongerThere();
+  return saved;
+};
 
 /** The phone keeps the cursor, so an answer that is lost on the way loses no alert. */
 export const readAlert = async ({ db, now }, user, cursor) => {

@@ -1,5 +1,5 @@
 import { KEPT_MESSAGES } from "@morselway/rules/assistant";
-import { Refusal } from "../errors.js";
+import { lockUser } from "../accounts/users.js";
 import { readVenues } from "../venues/read.js";
 
 // After this long, a question is about another meal.
@@ -47,12 +47,7 @@ export const saveExchange = async (
 ) => {
   const rows = await context.db.transaction(async (tx) => {
     // Taking turns keeps each reply next to its question.
-    const exists = await tx.run(
-      "select from users where id = $1 for no key update",
-      [userId],
-    );
-    if (!exists)
-      throw new Refusal(401, "sign_in_needed", "Sign in to do that.");
+    await lockUser(tx, userId);
     const saved = await tx.rows(
       `insert into chat_messages (user_id, at, role, text, venue_ids, reasons, wishes)
        values ($1, $2, 'user', $3, default, default, null), ($1, $2, 'assistant', $4, $5, $6, $7)

@@ -1,4 +1,4 @@
-import { Refusal } from "../errors.js";
+import { noLongerThere, Refusal } from "../errors.js";
 
 const UNREADABLE = {
   413: ["too_large", "That is too large to send."],
@@ -8,8 +8,12 @@ const UNREADABLE = {
 // PostgreSQL can't hold a NUL byte, in text or in JSON.
 const UNSTORABLE_TEXT = new Set(["22021", "22P05"]);
 
-const isDatabaseAway = ({ code, message }) =>
-  /^(08|53|57P|ECONN|EPIPE)/.test(code) ||
+// What a request found was deleted before it could write.
+const FOREIGN_KEY_VIOLATION = "23503";
+
+// The connection is lost, or PostgreSQL ended a deadlock, is overloaded or is shutting down.
+const isPassingTrouble = ({ code, message }) =>
+  /^(08|40P01|53|57P|ECONN|EPIPE)/.test(code) ||
   /Connection terminated|not queryable|trying to connect/.test(message);
 
 const explainInvalid = ([{ instancePath, message }]) => {
@@ -33,6 +37,7 @@ const toRefusal = (error) => {
       "The text holds a character that can't be stored.",
     );
   }
+  if (error.code === FOREIGN_KEY_VIOLATION) return noLongerThere();
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const [code, message] = UNREADABLE[error.statusCode] ?? [
       "bad_request",
@@ -40,7 +45,7 @@ const toRefusal = (error) => {
     ];
     return new Refusal(error.statusCode, code, message);
   }
-  if (isDatabaseAway(error)) {
+  if (isPassingTrouble(error)) {
     return new Refusal(
       503,
       "unavailable",

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { publicName } from "@morselway/rules/accounts/user";
 import { isCardExpired } from "@morselway/rules/perks/card";
 import { wallClock } from "@morselway/rules/venues/clock";
+import { lockUser } from "../accounts/users.js";
 import { readBusiness } from "./businesses.js";
 import { readCardToken } from "./cardToken.js";
 import {
@@ -57,10 +58,8 @@ export const redeem = async (context, staff, { token, scanId = null }) => {
   const { card, business, day, at } = scan;
 
   return context.db.transaction(async (tx) => {
-    // One member's confirmations take turns, in every process, so each sees those before it.
-    await tx.run("select from users where id = $1 for no key update", [
-      card.userId,
-    ]);
+    // Each of one member's confirmations must see those before it.
+    await lockUser(tx, card.userId);
     const earlier = await findSpending(tx, card);
     if (earlier?.staffId === staff.id && earlier.scanId === scanId)
       return earlier;

@@ -1,5 +1,5 @@
-import { createHmac } from "node:crypto";
 import { clientOf } from "../auth/clientOf.js";
+import { hashSecret } from "../auth/keys.js";
 import { refund, trySpend } from "../system/rateLimit.js";
 
 const DAY_SECONDS = 86_400;
@@ -15,10 +15,7 @@ const PAUSE_SECONDS_BY_STATUS = { 401: 900, 403: 900, 429: 900 };
 
 /** Whose share of the budget a request spends. Jobs carry it, so it is too short to name anyone. */
 export const shareOf = ({ settings }, request) =>
-  createHmac("sha256", settings.JWT_SECRET)
-    .update(clientOf(request))
-    .digest()
-    .readUInt16BE();
+  hashSecret(settings, clientOf(request)).readUInt16BE();
 
 const isPaused = ({ db, now }, kind) =>
   db.row("select from place_pauses where kind = $1 and ends_at > $2", [

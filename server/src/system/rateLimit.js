@@ -1,13 +1,11 @@
-import { createHmac } from "node:crypto";
+import { hashSecret } from "../auth/keys.js";
 import { Refusal } from "../errors.js";
 
 // A limit is `{name, max, seconds, message}`. Its window opens with the first use.
 
 // Subjects are addresses and account ids, so the table holds only a keyed hash.
 const counterKey = ({ settings }, limit, subject) =>
-  createHmac("sha256", settings.JWT_SECRET)
-    .update(`${limit.name}\n${subject}`)
-    .digest();
+  hashSecret(settings, `${limit.name}\n${subject}`);
 
 /** Counts one use if the limit allows it, and says whether it did. */
 export const trySpend = async (context, limit, subject) => {
