@@ -1,4 +1,7 @@
 const { config } = require("dotenv");
+const withHttpsServer = require("./plugins/withHttpsServer");
+const withoutBackgroundFetch = require("./plugins/withoutBackgroundFetch");
+const withRoomToStore = require("./plugins/withRoomToStore");
 
 config({ path: `${__dirname}/../.env`, quiet: true });
 const { PUBLIC_URL, ANDROID_MAPS_KEY, ANDROID_PACKAGE, IOS_APP_ID } =
@@ -11,9 +14,9 @@ const CAMERA_USE =
   "Morselway uses the camera to photograph receipts and to scan member cards.";
 
 const asset = (name) => `../app/src/assets/${name}`;
-const server = new URL(PUBLIC_URL || "http://localhost:3000");
+const server = PUBLIC_URL ? new URL(PUBLIC_URL) : null;
 // Phones open only HTTPS links in an app.
-const linkedHosts = server.protocol === "https:" ? [server.hostname] : [];
+const linkedHosts = server?.protocol === "https:" ? [server.hostname] : [];
 
 module.exports = {
   name: "Morselway",
@@ -21,6 +24,8 @@ module.exports = {
   version: "1.0.0",
   scheme: "morselway",
   icon: asset("icon.png"),
+  // A phone on its side has no room between the header and the keyboard. iPads still turn.
+  orientation: "portrait",
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: IOS_APP_ID?.replace(/^\w+\./, "") || DEFAULT_ID,
@@ -35,7 +40,9 @@ module.exports = {
       monochromeImage: asset("adaptive-icon.png"),
       backgroundColor: BRAND,
     },
+    // WRITE_EXTERNAL_STORAGE stays: the camera needs it up to Android 9.
     blockedPermissions: [
+      "READ_EXTERNAL_STORAGE",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
       "WRITE_SETTINGS",
@@ -89,9 +96,12 @@ module.exports = {
     ["react-native-maps", { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
     "expo-background-task",
     "expo-web-browser",
+    withHttpsServer,
+    withoutBackgroundFetch,
+    withRoomToStore,
   ],
   extra: {
-    serverUrl: server.origin,
+    serverUrl: server?.origin,
     hasAndroidMapsKey: Boolean(ANDROID_MAPS_KEY),
   },
 };

@@ -1,3 +1,6 @@
 import Constants from "expo-constants";
 
-export default Constants.expoConfig.extra.serverUrl;
+const { serverUrl } = Constants.expoConfig.extra;
+if (!serverUrl) throw new Error("The app was built without PUBLIC_URL.");
+
+export default serverUrl;
