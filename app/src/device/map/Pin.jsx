@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from "react-native";
+import { Platform, StyleSheet, Text, View } from "react-native";
 import { Marker } from "react-native-maps";
 import { useTheme } from "../../theme/ThemeProvider";
 import { pinLook } from "./shapes";
@@ -30,11 +30,16 @@ const Pin = ({ pin, onPress }) => {
     <Marker
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
-      zIndex={pin.large ? 2 : 1}
-      accessibilityLabel={pin.title}
+      // A zIndex reorders the native views, which Android's map can't follow: see useMarkers.
+      zIndex={pin.large && Platform.OS === "ios" ? 2 : 1}
       onPress={onPress}
     >
-      <View collapsable={false} style={styles.target}>
+      <View
+        accessible
+        aria-label={pin.title}
+        collapsable={false}
+        style={styles.target}
+      >
         <View
           style={[
             styles.disc,

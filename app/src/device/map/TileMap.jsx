@@ -1,13 +1,29 @@
 import Constants from "expo-constants";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { Platform, StyleSheet, useWindowDimensions } from "react-native";
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 import NativeMap, { Polyline, UrlTile } from "react-native-maps";
 import { useTheme } from "../../theme/ThemeProvider";
 import Pin from "./Pin";
 import { boundsOf, herePin, PATH } from "./shapes";
+import useMarkers from "./useMarkers";
 
 const TILE_POINTS = 256;
+// Tiles come at twice their size in points. Unless it is told, iOS shows a quarter of each.
+const TILE_PIXELS = 512;
 const ROOM_AROUND_FIT = 1.4;
+
+// Android measures dashes in pixels.
+const DASHES = PATH.dashes.map((points) =>
+  Platform.OS === "android" ? points * PixelRatio.get() : points,
+);
+
+// iOS throws on a centre beyond 180°.
+const wrapped = (lng) => lng - 360 * Math.round(lng / 360);
 
 // On Android react-native-maps runs on Google's SDK, which crashes without its key.
 export const hasPlatformKey = () =>
@@ -27,12 +43,15 @@ const TileMap = ({
   const { width } = useWindowDimensions();
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
+  const { markers, generation } = useMarkers(
+    here ? [herePin(here), ...pins] : pins,
+  );
 
   const { west, south, east, north } = boundsOf(fit);
   const region = useMemo(
     () => ({
       latitude: (north + south) / 2,
-      longitude: (east + west) / 2,
+      longitude: wrapped((east + west) / 2),
       latitudeDelta: (north - south) * ROOM_AROUND_FIT,
       longitudeDelta: (east - west) * ROOM_AROUND_FIT,
     }),
@@ -53,6 +72,8 @@ const TileMap = ({
 
   return (
     <NativeMap
+      // New tiles would cover the paths on iOS, and a new path would go in before the markers.
+      key={[tileUrl, paths.length, generation].join()}
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={region}
@@ -68,7 +89,7 @@ const TileMap = ({
       onRegionChangeComplete={reportView}
     >
       <UrlTile
-        key={tileUrl}
+        tileSize={TILE_PIXELS}
         urlTemplate={tileUrl}
         shouldReplaceMapContent
         zIndex={-1}
@@ -82,15 +103,14 @@ const TileMap = ({
           }))}
           strokeColor={colours[tone]}
           strokeWidth={PATH.width}
-          lineDashPattern={dashed ? PATH.dashes : undefined}
+          lineDashPattern={dashed ? DASHES : undefined}
         />
       ))}
-      {here && <Pin pin={herePin(here)} />}
-      {pins.map((pin) => (
+      {markers.map(({ key, pin }) => (
         <Pin
-          key={[pin.id, pin.text, pin.tone, pin.large].join()}
+          key={key}
           pin={pin}
-          onPress={() => onPinPress?.(pin)}
+          onPress={() => pins.includes(pin) && onPinPress?.(pin)}
         />
       ))}
     </NativeMap>
