@@ -2,7 +2,11 @@ import secrets from "./secrets";
 
 export const vaultAt = (key) => ({
   // After a backup is restored, Android can't decrypt what it kept.
-  read: () => secrets.getItem(key).then(JSON.parse, () => null),
+  read: () =>
+    secrets
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => null),
   write: (value) => secrets.setItem(key, JSON.stringify(value)),
   clear: () => secrets.removeItem(key),
 });

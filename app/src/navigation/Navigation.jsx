@@ -14,6 +14,12 @@ import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, also one meant for a slider, a map or a zoomed receipt.
+  fullScreenGestureEnabled: false,
+};
+
 const Home = () => (useSelector(selectIsOnboarded) ? <Tabs /> : <Onboarding />);
 
 const navigationTheme = ({ colours, isDark }) => ({
@@ -40,7 +46,7 @@ const Navigation = ({ onReady }) => {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={Home} />
         {stackScreens.map((screen) => (
           <Stack.Screen

@@ -26,6 +26,8 @@ const Tabs = () => {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colours.muted,
+        // Five labels have no room to grow. iOS enlarges one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: "System",
           fontSize: 12,

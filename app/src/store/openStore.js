@@ -37,20 +37,25 @@ const openStore = async (services) => {
 
   const stops = [keepStored(store, storedSlices), listeners.clearListeners];
   const { dispatch, getState } = store;
-  for (const part of parts) {
-    await part.start?.({
-      dispatch,
-      getState,
-      services,
-      listen: listeners.startListening,
-      onStop: (stop) => stops.push(stop),
-    });
-  }
-
   const close = () => {
     stops.forEach((stop) => stop());
     dispatch(api.util.resetApiState());
   };
+
+  try {
+    for (const part of parts) {
+      await part.start?.({
+        dispatch,
+        getState,
+        services,
+        listen: listeners.startListening,
+        onStop: (stop) => stops.push(stop),
+      });
+    }
+  } catch (error) {
+    close();
+    throw error;
+  }
   return { store, close };
 };
 

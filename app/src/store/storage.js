@@ -7,17 +7,26 @@ const PREFIX = "morselway/1/";
 
 const keyOf = (slice, field) => `${PREFIX}${slice.name}/${field}`;
 
+// One damaged entry must not cost the others.
+const readable = ([key, json]) => {
+  try {
+    return [[key, JSON.parse(json ?? "")]];
+  } catch {
+    return [];
+  }
+};
+
 export const readStoredState = async (slices) => {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
     key.startsWith(PREFIX),
   );
-  const entries = await AsyncStorage.multiGet(keys);
+  const entries = (await AsyncStorage.multiGet(keys)).flatMap(readable);
 
   const stateOf = (slice) => {
     const start = keyOf(slice, "");
     const fields = entries
       .filter(([key]) => key.startsWith(start))
-      .map(([key, json]) => [key.slice(start.length), JSON.parse(json)]);
+      .map(([key, value]) => [key.slice(start.length), value]);
     return { ...slice.getInitialState(), ...Object.fromEntries(fields) };
   };
   return Object.fromEntries(

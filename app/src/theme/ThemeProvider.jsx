@@ -1,5 +1,6 @@
-import { createContext, useContext, useMemo } from "react";
+import { createContext, useContext, useEffect, useMemo } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
+import { applyAppearance } from "../device/appearance";
 import { dark, light } from "./colours";
 
 const DESIGN_WIDTH = 390;
@@ -17,6 +18,7 @@ const ThemeProvider = ({ appearance, children }) => {
   const isDark = (appearance === "system" ? system : appearance) === "dark";
   const scale = Math.min(SCALE.max, Math.max(SCALE.min, width / DESIGN_WIDTH));
   const columns = width >= TWO_COLUMNS_FROM ? 2 : 1;
+  useEffect(() => void applyAppearance(appearance), [appearance]);
 
   const theme = useMemo(() => {
     const size = (points) => Math.round(points * scale);

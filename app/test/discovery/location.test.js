@@ -22,3 +22,12 @@ test("a fix that never comes is given up", async () => {
   await jest.advanceTimersByTimeAsync(12_000);
   expect(await failure).toBe("No position in time");
 });
+
+test("a fix that nobody asked for shows no dialog", async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: {} });
+  await location.findPosition({ ask: false });
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});

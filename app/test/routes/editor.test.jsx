@@ -6,13 +6,6 @@ import { makeRoute } from "../support/routes";
 import { signIn } from "../support/signIn";
 import { gelato, heron, lantern, mira, townWithRoute } from "./town";
 
-// The draggable list uses InteractionManager, whose first use prints a deprecation warning.
-beforeAll(() => {
-  const warn = jest.spyOn(console, "warn").mockImplementation();
-  void require("react-native").InteractionManager;
-  warn.mockRestore();
-});
-
 const openEditor = async (venues) => {
   const town = townWithRoute({}, venues);
   await signIn(town.api);

@@ -15,7 +15,7 @@ export const locate = createAsyncThunk(
     const allowed = await (ask
       ? location.askPermission()
       : location.hasPermission());
-    return allowed ? location.findPosition() : rejectWithValue("denied");
+    return allowed ? location.findPosition({ ask }) : rejectWithValue("denied");
   },
 );
 

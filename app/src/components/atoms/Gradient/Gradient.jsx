@@ -15,6 +15,7 @@ const Gradient = ({ colours, direction = "across", ...props }) => {
       colors={colours ?? theme.colours.gradient}
       start={{ x: 0, y: 0 }}
       end={ENDS[direction]}
+      accessibilityElementsHidden={props["aria-hidden"]}
       {...props}
     />
   );

@@ -17,6 +17,8 @@ const TextField = ({ label, error, hint, style, ...props }) => {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        // iOS lifts a multiline field above the keyboard only if it grows rather than scrolls.
+        scrollEnabled={!props.multiline}
         placeholderTextColor={colours.muted}
         style={[
           styles.input,

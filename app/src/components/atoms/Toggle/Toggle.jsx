@@ -6,7 +6,8 @@ const Toggle = ({ label, value, onChange, ...props }) => {
   const { colours } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Native controls, unlike View, don't read aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colours.control, true: colours.solid.brand }}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, RefreshControl, View } from "react-native";
+import { FlatList, Keyboard, RefreshControl, View } from "react-native";
 import { useTheme } from "../../../theme/ThemeProvider";
 import useBottomInset from "../../../utils/useBottomInset";
 import Row from "../../atoms/Row/Row";
@@ -78,6 +78,8 @@ const CardList = ({
             refreshing={refreshing}
             onRefresh={refresh}
             tintColor={theme.colours.brand}
+            colors={[theme.colours.brand]}
+            progressBackgroundColor={theme.colours.card}
           />
         )
       }
@@ -85,6 +87,7 @@ const CardList = ({
       initialNumToRender={6}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[
         styles.content,
         singleColumn && styles.narrow,

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useTheme } from "../../../theme/ThemeProvider";
+import useAnnouncement from "../../../utils/useAnnouncement";
 import Icon from "../../atoms/Icon/Icon";
 import Text from "../../atoms/Text/Text";
 import Touchable from "../../atoms/Touchable/Touchable";
@@ -14,6 +15,7 @@ const Notice = ({
 }) => {
   const styles = useStyles();
   const { colours } = useTheme();
+  useAnnouncement(tone === "danger" && text);
   const style = [styles.notice, { backgroundColor: colours.tint[tone] }];
   const message = (
     <>

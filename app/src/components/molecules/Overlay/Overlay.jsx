@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -11,8 +12,11 @@ import useStyles from "./styles";
 const Overlay = ({ label, onClose, style, children }) => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // A link, an alert or a lapsed session can open a screen, and a Modal would stay above that too.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -22,6 +26,7 @@ const Overlay = ({ label, onClose, style, children }) => {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: top + 24 }, style]}
       >
         <Pressable

@@ -21,7 +21,8 @@ const QueryState = ({ query: { error, isFetching, refetch }, children }) => {
   if (!error || isFetching) {
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         size="large"
         color={colours.brand}
         style={styles.spinner}

@@ -38,7 +38,7 @@ const RadiusSlider = ({ title = "Distance", value, onChange }) => {
           onPress={() => settle(value - STEP_KM)}
         />
         <Slider
-          aria-label="Radius in kilometres"
+          accessibilityLabel="Radius in kilometres"
           aria-valuemin={RADIUS_KM.min}
           aria-valuemax={RADIUS_KM.max}
           aria-valuenow={shown}

@@ -24,9 +24,15 @@ const Screen = ({
 }) => {
   const styles = useStyles();
   const { gutter } = useTheme();
-  const clearOfHomeBar = { paddingBottom: gutter + useBottomInset() };
+  const bottomInset = useBottomInset();
+  const clearOfHomeBar = { paddingBottom: gutter + bottomInset };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so a footer needs no room for both.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
       {header}
       <OfflineBanner />
       {fixed ? (

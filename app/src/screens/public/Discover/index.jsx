@@ -8,6 +8,7 @@ import {
 import PlacePicker from "../../../components/molecules/PlacePicker/PlacePicker";
 import QueryState from "../../../components/molecules/QueryState/QueryState";
 import Screen from "../../../components/molecules/Screen/Screen";
+import useBackButton from "../../../device/useBackButton";
 import {
   selectCentre,
   selectLocationStatus,
@@ -39,6 +40,7 @@ const Discover = () => {
   const [wantsMap, setWantsMap] = useState(false);
   const [isFiltering, setFiltering] = useState(false);
   const isFilling = useFilling();
+  useBackButton(wantsMap, () => setWantsMap(false));
   if (!centre) return <NoCentre />;
 
   const empty = isFilling ? <QueryState query={{}} /> : <NothingFound />;

@@ -4,6 +4,7 @@ import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import PlacePicker from "../../../components/molecules/PlacePicker/PlacePicker";
+import useBackButton from "../../../device/useBackButton";
 import { locate } from "../../../store/discovery/place";
 import Step from "./Step";
 
@@ -31,6 +32,8 @@ const PROMISES = [
 const LocationStep = ({ step }) => {
   const dispatch = useDispatch();
   const [stage, setStage] = useState("welcome");
+  const isPicking = stage === "refused" || stage === "picking";
+  useBackButton(isPicking, () => setStage("welcome"));
 
   const allow = async () => {
     setStage("asking");
@@ -39,7 +42,7 @@ const LocationStep = ({ step }) => {
     else step.next();
   };
 
-  if (stage === "refused" || stage === "picking") {
+  if (isPicking) {
     return (
       <Step
         step={step}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
+import useBackButton from "../../../device/useBackButton";
 import { onboardingFinished } from "../../../store/discovery/place";
 import LocationStep from "./LocationStep";
 import PreferencesStep from "./PreferencesStep";
@@ -10,6 +11,7 @@ const STEPS = [LocationStep, PreferencesStep, SignInStep];
 const Onboarding = () => {
   const dispatch = useDispatch();
   const [index, setIndex] = useState(0);
+  useBackButton(index > 0, () => setIndex(index - 1));
   const CurrentStep = STEPS[index];
   const next = () =>
     index + 1 < STEPS.length

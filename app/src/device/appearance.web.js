@@ -1,0 +1,4 @@
+export const applyAppearance = (appearance) => {
+  document.documentElement.style.colorScheme =
+    appearance === "system" ? "light dark" : appearance;
+};
