@@ -6,11 +6,11 @@ import {
 } from "@morselway/rules/venues/clock";
 import OpeningHours from "opening_hours";
 
-// Dated hours are worked out this far ahead, and again long before they run out.
+// Dated hours are worked out this far ahead, and again when a quarter of that has passed.
 const WEEKS_AHEAD = 16;
-const RENEW_AFTER_DAYS = 28;
-// They have to fit in an index row.
-const MAX_RANGES = 240;
+// They have to fit in an index row, so hours that differ every day get fewer weeks.
+const FEWEST_WEEKS = 4;
+const MAX_RANGES = 120;
 
 const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/i;
 
@@ -64,7 +64,12 @@ const commonest = (texts) => {
   );
 };
 
-const expand = (text, { lat, lng, country, region }, today) => {
+const expand = (
+  text,
+  { lat, lng, country, region },
+  today,
+  weeks = WEEKS_AHEAD,
+) => {
   const rules = new OpeningHours(
     text,
     {
@@ -75,9 +80,8 @@ const expand = (text, { lat, lng, country, region }, today) => {
     { locale: "en" },
   );
   const isStable = rules.isWeekStable();
-  const dates = Array.from(
-    { length: 7 * (isStable ? 1 : WEEKS_AHEAD) },
-    (_, day) => addDays(today, day - 2),
+  const dates = Array.from({ length: 7 * (isStable ? 1 : weeks) }, (_, day) =>
+    addDays(today, day - 2),
   );
   const intervals = rules.getOpenIntervals(
     midnightOf(dates[0]),
@@ -102,10 +106,13 @@ const expand = (text, { lat, lng, country, region }, today) => {
     unusual.map(({ date, json }) => [date, JSON.parse(json)]),
   );
   const fits =
-    [...week, ...Object.values(exceptions)].flat().length <= MAX_RANGES;
+    unusual.length + [...week, ...Object.values(exceptions)].flat().length <=
+    MAX_RANGES;
+  if (!fits && weeks > FEWEST_WEEKS)
+    return expand(text, { lat, lng, country, region }, today, weeks / 2);
   return {
     openingHours: fits ? { week, exceptions } : null,
-    hoursDueOn: isStable ? null : addDays(today, RENEW_AFTER_DAYS),
+    hoursDueOn: isStable ? null : addDays(today, (7 * weeks) / 4),
   };
 };
 

@@ -1,7 +1,7 @@
 import { spellings } from "@morselway/rules/fold";
 
 // It has to fit in an index row.
-const MAX_LENGTH = 600;
+const MAX_BYTES = 600;
 
 /** What a `search_text` column holds: each word of these texts, in each way to type it. */
 export const toSearchText = (texts) => {
@@ -9,7 +9,11 @@ export const toSearchText = (texts) => {
     .filter(Boolean)
     .flatMap(spellings)
     .flatMap((text) => text.split(" "));
-  return [...new Set(words)].join(" ").slice(0, MAX_LENGTH).toWellFormed();
+  return Buffer.from([...new Set(words)].join(" ")).toString(
+    "utf8",
+    0,
+    MAX_BYTES,
+  );
 };
 
 /** SQL: `search_text` holds every word of `q`. */

@@ -67,6 +67,22 @@ test("importing again updates in place, and closes only what has gone from the a
   assert.equal((await listedAt(48.1, 11.5)).length, 6);
 });
 
+test("the longest name, with hours that differ every day, is imported", async () => {
+  const name = String.fromCodePoint(
+    ...fc.sample(fc.integer({ min: 0x4e00, max: 0x9fff }), {
+      seed: 1,
+      numRuns: 255,
+    }),
+  );
+  const tags = { opening_hours: "sunrise-11:00,12:00-13:00,14:00-sunset" };
+  await importExtract(server, osm(node(31, 51.05, 13.74, cafe(name, tags))), {
+    name: "Dresden",
+  });
+  const venue = await readVenue(context, "osm_n31");
+  assert.equal(venue.name, name);
+  assert.equal(venue.openingHours.week[0].length, 3);
+});
+
 test("a wrong file changes nothing, and says why", async () => {
   await importExtract(server, osm(node(11, 53.55, 10, cafe("Anker"))), {
     name: "Hamburg",
