@@ -2,10 +2,10 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider, useSelector } from "react-redux";
 import Toasts from "./components/molecules/Toasts/Toasts";
+import { useLoadAhead } from "./navigation/deferred";
 import Navigation from "./navigation/Navigation";
 import { selectAppearance } from "./store/account/appearance";
 import createHttpClient from "./store/createHttpClient";
@@ -32,6 +32,7 @@ const createApp = ({
   Ionicons.loadFont();
 
   const App = () => {
+    useLoadAhead();
     const [store, setStore] = useState(null);
     useEffect(() => {
       const opening = openStore(services);
@@ -43,11 +44,9 @@ const createApp = ({
     return (
       <ServicesContext value={services}>
         <Provider store={store}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider>
-              <Shell />
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <SafeAreaProvider>
+            <Shell />
+          </SafeAreaProvider>
         </Provider>
       </ServicesContext>
     );

@@ -6,7 +6,7 @@ import {
 } from "./account/session";
 import { connectionChanged, selectIsOnline } from "./connection";
 
-const NO_ANSWER = {
+export const NO_ANSWER = {
   status: 0,
   code: "offline",
   message: "Morselway can't be reached. Check your connection.",

@@ -27,6 +27,9 @@ export const serveApi = async (api, context) => {
   await api.register(compress, {
     encodings: ["gzip"],
     globalDecompression: false,
+    // A stream costs more than the compression of one page of venues.
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 3 },
   });
   await api.register(swagger, {
     openapi: {

@@ -1,9 +1,9 @@
 import Ask from "../../screens/diner/Ask";
 import PlanDay from "../../screens/diner/PlanDay";
-import Wheel from "../../screens/diner/Wheel";
+import { deferred } from "../deferred";
 
 export default [
   { name: "Ask", component: Ask, path: "ask", tabIcon: "chatbubble-ellipses" },
-  { name: "Wheel", component: Wheel, path: "wheel" },
+  { name: "Wheel", component: deferred("Wheel"), path: "wheel" },
   { name: "PlanDay", component: PlanDay, path: "plan" },
 ];

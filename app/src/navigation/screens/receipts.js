@@ -1,5 +1,5 @@
-import ReceiptDecision from "../../screens/editor/ReceiptDecision";
 import ReceiptQueue from "../../screens/editor/ReceiptQueue";
+import { deferred } from "../deferred";
 
 const gate = {
   role: "editor",
@@ -17,7 +17,7 @@ export default [
   },
   {
     name: "ReceiptDecision",
-    component: ReceiptDecision,
+    component: deferred("ReceiptDecision"),
     path: "editor/receipts/:id",
     gate,
   },

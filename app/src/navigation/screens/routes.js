@@ -1,8 +1,8 @@
 import AddToRoute from "../../screens/diner/AddToRoute";
 import FollowRoute from "../../screens/diner/FollowRoute";
-import RouteEditor from "../../screens/diner/RouteEditor";
 import RouteDetail from "../../screens/public/RouteDetail";
 import Routes from "../../screens/public/Routes";
+import { deferred } from "../deferred";
 
 const gate = (title) => ({
   role: "diner",
@@ -17,7 +17,7 @@ export default [
   { name: "SharedRoute", component: RouteDetail, path: "routes/shared/:slug" },
   {
     name: "RouteEditor",
-    component: RouteEditor,
+    component: deferred("RouteEditor"),
     path: "routes/edit",
     gate: gate("New route"),
   },
