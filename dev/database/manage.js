@@ -18,8 +18,9 @@ const onServer = async (sql, values) => {
     return await client.query(sql, values);
   } catch (error) {
     if (error.code !== NOT_PERMITTED) throw error;
+    const sql = `alter role ${pg.escapeIdentifier(client.user)} createdb`;
     throw new SetupError(
-      `The role "${client.user}" may not create databases. Allow it:\n  ${asAdmin(`alter role ${client.user} createdb`)}`,
+      `The role "${client.user}" may not create databases. Allow it:\n  ${asAdmin(`psql -c '${sql}'`)}`,
     );
   } finally {
     await client.end();

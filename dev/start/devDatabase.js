@@ -1,4 +1,5 @@
 import { explainConnectionFailure } from "@morselway/server/database/connectionAdvice";
+import { readAdminSettings } from "@morselway/server/settings";
 import pg from "pg";
 import { databaseAddress } from "../database/address.js";
 import { createDatabase } from "../database/manage.js";
@@ -27,7 +28,9 @@ const connectTo = async (connectionString) => {
  * Gives null when another `npm run dev` holds it: two would take each other's mail and jobs.
  */
 export const holdDevDatabase = async ({ DATABASE_URL }) => {
-  const address = DATABASE_URL || databaseAddress("morselway_dev");
+  const { DATABASE_URL: address } = readAdminSettings({
+    DATABASE_URL: DATABASE_URL || databaseAddress("morselway_dev"),
+  });
   const client = await connectTo(address);
   const { rows } = await client.query(
     "select pg_try_advisory_lock(hashtext('morselway dev')) as held",

@@ -2,10 +2,21 @@ import * as z from "zod";
 import { SetupError } from "./errors.js";
 import { mergeFeatures } from "./features.js";
 
+// An address may leave its host out, to go by a socket.
+const isReadableAddress = (address) =>
+  URL.canParse(address.replace("@/", "@socket/"));
+
 const everyProgram = {
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, "must start with postgresql://"),
+    .regex(/^postgres(ql)?:\/\//, {
+      error: "must start with postgresql://",
+      abort: true,
+    })
+    .refine(
+      isReadableAddress,
+      "must have its password percent-encoded: # as %23, / as %2F, ? as %3F",
+    ),
   DATA_DIR: z.string().default("data"),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info", "debug"])

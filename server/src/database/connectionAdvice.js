@@ -1,7 +1,7 @@
 import pg from "pg";
 import { SetupError } from "../errors.js";
 
-export const asAdmin = (sql) => `sudo -u postgres psql -c "${sql}"`;
+export const asAdmin = (command) => `sudo -u postgres ${command}`;
 
 /** Turns a failed connection into one short message with a line to paste. */
 export const explainConnectionFailure = (error, connectionString) => {
@@ -12,19 +12,20 @@ export const explainConnectionFailure = (error, connectionString) => {
   if (error.code === "3D000") {
     return advice(
       `PostgreSQL has no database "${database}". Create it:`,
-      asAdmin(`create database ${database} owner ${user}`),
+      asAdmin(`createdb --owner ${user} ${database}`),
     );
   }
   if (error.code === "28000" && /does not exist/.test(error.message)) {
     return advice(
       `PostgreSQL has no role "${user}". Create it:`,
-      asAdmin(`create role ${user} login createdb`),
+      asAdmin(`createuser --createdb ${user}`),
     );
   }
+  // Where it asks for passwords, PostgreSQL doesn't tell a missing role from a wrong password.
   if (error.code?.startsWith("28") || /password/i.test(error.message)) {
     return advice(
-      `PostgreSQL refused the role "${user}" or its password. Give the right ones:`,
-      `export DATABASE_URL=postgresql://${user}:PASSWORD@localhost:${port}/morselway`,
+      `PostgreSQL refused the role "${user}" or its password. Check both in DATABASE_URL, or create the role:`,
+      asAdmin(`createuser --createdb --pwprompt ${user}`),
     );
   }
   return advice(

@@ -47,6 +47,13 @@ test("an unreachable database gives one message with a line to paste, and no pas
   assert.doesNotMatch(message, /hunter2/);
 });
 
+test("a password that breaks the address is explained, and not printed", () => {
+  const DATABASE_URL = "postgresql://ana:hunter/2@127.0.0.1/morselway";
+  const message = failureWith({ ...TEST_SETTINGS, DATABASE_URL });
+  assert.match(message, /DATABASE_URL: must have its password percent-encoded/);
+  assert.doesNotMatch(message, /hunter/);
+});
+
 test("behind a proxy, a client's limit holds across processes and spares other clients", async (t) => {
   const mailbox = await startMailbox();
   const settings = { ...mailbox.settings, TRUSTED_PROXIES: "127.0.0.1" };
