@@ -22,7 +22,6 @@ const params = {
 export const localTiles = (address) => ({
   light: `${address}/tiles/light/{z}/{x}/{y}.png`,
   dark: `${address}/tiles/dark/{z}/{x}/{y}.png`,
-  showsMapboxLogo: false,
   credits: [
     { text: "© OpenStreetMap", url: "https://www.openstreetmap.org/copyright" },
   ],

@@ -42,7 +42,9 @@ const CREDITS = [
 ];
 
 const Credits = () => {
-  const usesMapbox = useSelector(selectConfig)?.mapTiles?.showsMapboxLogo;
+  const usesMapbox = useSelector(selectConfig)?.mapTiles?.credits.some(
+    ({ url }) => url === MAPBOX.url,
+  );
   return (
     <Screen title="Credits">
       <Card>
