@@ -4,6 +4,7 @@ import { serveMailbox } from "./mailbox/mailboxPage.js";
 import { startMailbox } from "./mailbox/startMailbox.js";
 import { createDemoProvider } from "./places/demoProvider.js";
 import { serveReceiptMaker } from "./receipts/receiptMaker.js";
+import { serveIcon } from "./serveIcon.js";
 import { localTiles, serveTiles } from "./tiles/serveTiles.js";
 
 // The demo provider charges nothing.
@@ -25,6 +26,7 @@ export const startStandIns = async ({
 }) => {
   const mailbox = await startMailbox();
   const site = Fastify({ forceCloseConnections: true });
+  serveIcon(site);
   serveTiles(site, dataDir);
   serveMailbox(site, mailbox);
   let serverContext;

@@ -3,6 +3,7 @@ import { createServer } from "@morselway/server/createServer";
 import { openServices } from "@morselway/server/services";
 import { readSettings } from "@morselway/server/settings";
 import { serveTestCard } from "../perks/testCardPage.js";
+import { serveIcon } from "../serveIcon.js";
 
 const DEV_DEFAULTS = {
   JWT_SECRET: "signs-sessions-in-development-only",
@@ -23,6 +24,7 @@ export const createDevServer = async ({ environment, standIns, appUrl }) => {
   const server = await createServer({ settings, services, webBuild: null });
   standIns.attach(server);
   serveTestCard(server);
+  serveIcon(server.http);
 
   // Links from mail and shared pages lead to the web build, whose part Expo plays here.
   server.http.addHook("onRequest", async ({ is404, method, url }, reply) => {

@@ -27,7 +27,7 @@ export const welcome = async ({
   [
     `\nMorselway is running in ${TOWN.name}, a fictional town at ${TOWN.centre.lat}, ${TOWN.centre.lng}.`,
     table([
-      ["App", appUrl],
+      ["App", appUrl && `${appUrl}  (the first load takes a minute or two)`],
       ["API", serverUrl + API_BASE],
       ["Mailbox", `${toolsUrl}/mailbox`],
       ["Receipt maker", `${toolsUrl}/receipts`],
