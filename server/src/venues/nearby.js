@@ -21,8 +21,10 @@ const shortfallOf = ({ prefer, sort }, bind) => {
     : "0";
   if (!prefer?.length) return stars;
   const wanted = bind(prefer);
-  return `${stars} + case when labels & ${once(`label_mask(${wanted})`)} = 0 then 200
-    when tags @> ${wanted} then 0 when tags && ${wanted} then 100 else 200 end`;
+  const mask = once(`label_mask(${wanted})`);
+  return `${stars} + case
+    when labels & ${mask} = ${mask} and tags @> ${wanted} then 0
+    when labels & ${mask} <> 0 and tags && ${wanted} then 100 else 200 end`;
 };
 
 const readBest = ({ db, now }, query, after) =>
