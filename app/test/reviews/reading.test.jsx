@@ -54,7 +54,7 @@ test("blocking an author takes their review off the page", async () => {
   expect(screen.queryByTestId("review")).toBeNull();
 });
 
-test("an editor hides a reported review, giving a reason", async () => {
+test("an editor hides a reported review, and a closed sheet keeps the reason", async () => {
   const review = makeReview({ text: "Come to my van" });
   const report = {
     ...review,
@@ -73,6 +73,8 @@ test("an editor hides a reported review, giving a reason", async () => {
   await tap("Hide review");
   expect(screen.getByText(/reason needs at least/)).toBeOnTheScreen();
   await type("Reason", "It is an advert.");
+  await tap("Close");
+  await tap("Hide");
   await tap("Hide review");
   await wait();
 

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { typedText } from "../input.js";
+import { venueCorrection } from "../venues/editing.js";
 import { reviewContent } from "./schemas.js";
 
 /** The author reads it. */
@@ -39,11 +40,13 @@ export const receiptDecision = z.discriminatedUnion(
   [
     z.object({
       action: z.literal("verify"),
-      receiptName: typedText("The printed name", {
-        min: 2,
-        max: 120,
-      }).optional(),
-      taxNumber: typedText("The tax number", { min: 5, max: 30 }).optional(),
+      receiptName: venueCorrection.shape.receiptNames
+        .unwrap()
+        .element.optional(),
+      taxNumber: venueCorrection.shape.taxNumber
+        .unwrap()
+        .min(1, "Type the tax number.")
+        .optional(),
     }),
     z.object({ action: z.literal("reject"), reason: decisionReason }),
   ],

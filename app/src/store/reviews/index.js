@@ -1,4 +1,3 @@
 import drafts from "./drafts";
-import reporting from "./reporting";
 
-export default { slices: [reporting], storedSlices: [drafts] };
+export default { storedSlices: [drafts] };

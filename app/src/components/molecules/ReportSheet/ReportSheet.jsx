@@ -17,8 +17,12 @@ import Sheet from "../Sheet/Sheet";
 
 const REASONS = optionsFrom(REPORT_REASONS);
 
-const ReportForm = ({ subject: { authorName, ...ids }, onClose }) => {
-  const [form, setForm] = useState({ reason: null, note: "" });
+const ReportForm = ({
+  subject: { authorName, ...ids },
+  form,
+  setForm,
+  onClose,
+}) => {
   const [wasTried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
   const [report, reporting] = useReportMutation();
@@ -83,8 +87,24 @@ const ReportForm = ({ subject: { authorName, ...ids }, onClose }) => {
   );
 };
 
-/** Lets a signed-in diner report, or block the author of, `subject`: `{reviewId or routeId, authorName}`, or null when closed. */
-const ReportSheet = ({ subject, onClose }) =>
-  subject && <ReportForm subject={subject} onClose={onClose} />;
+/**
+ * Lets a signed-in diner report something, or block its author.
+ * subject: `{reviewId or routeId, authorName}`, or null when closed
+ */
+const ReportSheet = ({ subject, onClose }) => {
+  // Kept out here, so that a stray tap beside the sheet loses no words.
+  const [forms, setForms] = useState({});
+  if (!subject) return null;
+
+  const id = subject.reviewId ?? subject.routeId;
+  return (
+    <ReportForm
+      subject={subject}
+      form={forms[id] ?? { reason: null, note: "" }}
+      setForm={(form) => setForms({ ...forms, [id]: form })}
+      onClose={onClose}
+    />
+  );
+};
 
 export default ReportSheet;

@@ -11,7 +11,10 @@ const AlreadyReviewed = ({ venue, review, nextReviewOn }) => {
   const navigation = useNavigation();
   const footer = (
     <>
-      <Button title="Done" onPress={() => navigation.goBack()} />
+      <Button
+        title="Done"
+        onPress={() => navigation.popTo("VenueDetail", { id: venue.id })}
+      />
       <Button
         title="My reviews"
         variant="plain"

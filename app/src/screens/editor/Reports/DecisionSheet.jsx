@@ -10,9 +10,8 @@ import { showNotice } from "../../../utils/toast";
 import { ACTIONS } from "./actions";
 import { useDecideReportMutation } from "./api";
 
-const DecisionSheet = ({ id, action, onClose }) => {
+const DecisionSheet = ({ id, action, reason, onChangeReason, onClose }) => {
   const { question, effect, confirmTitle, done, needsReason } = ACTIONS[action];
-  const [reason, setReason] = useState("");
   const [wasTried, setTried] = useState(false);
   const [decide, { error, isLoading }] = useDecideReportMutation();
   const errors = fieldErrors(reportDecision, { action, reason });
@@ -41,7 +40,7 @@ const DecisionSheet = ({ id, action, onClose }) => {
           hint="The author reads this."
           error={wasTried && errors?.reason}
           value={reason}
-          onChangeText={setReason}
+          onChangeText={onChangeReason}
         />
       )}
       {error && (

@@ -12,6 +12,7 @@ const Reports = () => {
     refetchOnMountOrArgChange: true,
   });
   const [deciding, setDeciding] = useState(null);
+  const [reasons, setReasons] = useState({});
   return (
     <Screen fixed title="Reports">
       <CardList
@@ -33,7 +34,14 @@ const Reports = () => {
         }
       />
       {deciding && (
-        <DecisionSheet {...deciding} onClose={() => setDeciding(null)} />
+        <DecisionSheet
+          {...deciding}
+          reason={reasons[deciding.id] ?? ""}
+          onChangeReason={(reason) =>
+            setReasons({ ...reasons, [deciding.id]: reason })
+          }
+          onClose={() => setDeciding(null)}
+        />
       )}
     </Screen>
   );

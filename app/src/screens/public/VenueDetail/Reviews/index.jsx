@@ -1,5 +1,6 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useDispatch, useSelector } from "react-redux";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useSelector } from "react-redux";
 import Button from "../../../../components/atoms/Button/Button";
 import Card from "../../../../components/atoms/Card/Card";
 import SectionTitle from "../../../../components/atoms/SectionTitle/SectionTitle";
@@ -8,14 +9,10 @@ import Notice from "../../../../components/molecules/Notice/Notice";
 import OwnReviewCard from "../../../../components/molecules/OwnReviewCard/OwnReviewCard";
 import QueryState from "../../../../components/molecules/QueryState/QueryState";
 import ReportSheet from "../../../../components/molecules/ReportSheet/ReportSheet";
-import { withAccount } from "../../../../store/account/prompt";
 import { selectUser } from "../../../../store/account/session";
 import { loadedRows } from "../../../../store/api";
-import {
-  reportedReviewChanged,
-  selectReportedReview,
-} from "../../../../store/reviews/reporting";
 import { useReviewStandingQuery } from "../../../../store/reviews/reviewsApi";
+import useAfterSignIn from "../../../../utils/useAfterSignIn";
 import { useVenueReviewsInfiniteQuery } from "./api";
 import Averages from "./Averages";
 import ReviewCard from "./ReviewCard";
@@ -37,21 +34,16 @@ const Unpublished = ({ venue }) => {
 
 const Reviews = ({ venue }) => {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const user = useSelector(selectUser);
-  const reported = useSelector(selectReportedReview);
+  const [reported, setReported] = useState(null);
   const query = useVenueReviewsInfiniteQuery(venue.id, FRESH);
   const reviews = loadedRows(query, "reviews");
   const averages = query.currentData?.pages[0].averages;
 
-  const report = ({ id, authorName }) =>
-    dispatch(
-      withAccount({
-        reason: "Sign in to report a review or block its author.",
-        action: reportedReviewChanged({ reviewId: id, authorName }),
-      }),
-    );
+  const report = useAfterSignIn(
+    "Sign in to report a review or block its author.",
+    ({ id, authorName }) => setReported({ reviewId: id, authorName }),
+  );
 
   return (
     <>
@@ -95,10 +87,7 @@ const Reviews = ({ venue }) => {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      <ReportSheet
-        subject={isFocused ? reported : null}
-        onClose={() => dispatch(reportedReviewChanged(null))}
-      />
+      <ReportSheet subject={reported} onClose={() => setReported(null)} />
     </>
   );
 };
