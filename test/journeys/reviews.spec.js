@@ -62,7 +62,8 @@ test("a third verified review makes the rating appear, as the mean of the three"
 
   // A browser forgets the photo on a reload, but the stars and words stay.
   await page.reload();
-  await expect(shown(page, /Add it again/)).toBeVisible();
+  await press(page, "Send review");
+  await expect(shown(page, /Add it again/).first()).toBeVisible();
   await chooseReceipt(page, venue, 2);
   await press(page, "Send review");
   await expect(shown(page, "Verified")).toBeVisible(WHILE_READING);

@@ -1,1 +1,6 @@
-export const toFormFile = async ({ uri }) => (await fetch(uri)).blob();
+/** Null after a reload, which can leave the browser showing a photo that it no longer holds. */
+export const toFormFile = ({ uri }) =>
+  fetch(uri).then(
+    (file) => file.blob(),
+    () => null,
+  );

@@ -3,13 +3,18 @@ import { addEndpoints } from "../api";
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+export const PHOTO_LOST = "That photo can't be opened. Add it again.";
+
 /** The options of a mutation that sends `{photo, fields, onProgress}` as a multipart form. */
 export const receiptUpload = (requestFor) => ({
   queryFn: async (upload, _api, _options, send) => {
+    const file = await toFormFile(upload.photo);
+    if (!file) return { error: { code: "photo_lost", message: PHOTO_LOST } };
+
     const data = new FormData();
     for (const [name, value] of Object.entries(upload.fields ?? {}))
       data.append(name, String(value));
-    data.append("receipt", await toFormFile(upload.photo));
+    data.append("receipt", file);
     return send({
       ...requestFor(upload),
       data,

@@ -8,6 +8,7 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { Linking } from "react-native";
 import { askForCamera, choosePhoto, takePhoto } from "../../../device/photos";
+import { PHOTO_LOST } from "../../../store/reviews/reviewsApi";
 import Button from "../../atoms/Button/Button";
 import Card from "../../atoms/Card/Card";
 import FieldError from "../../atoms/FieldError/FieldError";
@@ -45,7 +46,7 @@ const ReceiptPicker = ({ photo, error, onChange }) => {
   // A draft can outlive its photo, since the system clears its cache.
   const dropPhoto = () => {
     onChange(null);
-    setProblem("That photo can't be opened. Add it again.");
+    setProblem(PHOTO_LOST);
   };
 
   return (
