@@ -7,6 +7,7 @@ import { Provider, useSelector } from "react-redux";
 import Toasts from "./components/molecules/Toasts/Toasts";
 import { useLoadAhead } from "./navigation/deferred";
 import Navigation from "./navigation/Navigation";
+import StartGuard from "./navigation/StartGuard";
 import { selectAppearance } from "./store/account/appearance";
 import createHttpClient from "./store/createHttpClient";
 import openStore from "./store/openStore";
@@ -31,15 +32,16 @@ const createApp = ({
   SplashScreen.preventAutoHideAsync();
   Ionicons.loadFont();
 
-  const App = () => {
+  const OpenApp = () => {
     useLoadAhead();
-    const [store, setStore] = useState(null);
+    const [{ store, error }, setOpened] = useState({});
     useEffect(() => {
-      const opening = openStore(services);
-      opening.then((opened) => setStore(opened.store));
-      return () => void opening.then((opened) => opened.close());
+      const opening = openStore(services).catch((error) => ({ error }));
+      opening.then(setOpened);
+      return () => void opening.then((opened) => opened.close?.());
     }, []);
 
+    if (error) throw error;
     if (!store) return null;
     return (
       <ServicesContext value={services}>
@@ -51,6 +53,11 @@ const createApp = ({
       </ServicesContext>
     );
   };
+  const App = () => (
+    <StartGuard>
+      <OpenApp />
+    </StartGuard>
+  );
   return App;
 };
 
