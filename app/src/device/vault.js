@@ -1,6 +1,7 @@
 import secrets from "./secrets";
 
 export const vaultAt = (key) => ({
+  key,
   // After a backup is restored, Android can't decrypt what it kept.
   read: () =>
     secrets
