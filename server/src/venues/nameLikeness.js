@@ -1,4 +1,4 @@
-import { spellings } from "@morselway/rules/fold";
+import { fold, spellings } from "@morselway/rules/fold";
 import { distance as editDistance } from "fastest-levenshtein";
 
 const JOINING_WORDS = new Set(
@@ -29,6 +29,10 @@ const readName = (spelling) => {
     digits: spelling.replace(/\D/g, ""),
   };
 };
+
+/** The word that every branch's name is likeliest to hold: "anchor" for "The Old Anchor Restaurant". */
+export const tellingWordOf = (name) =>
+  readName(fold(name)).own.sort((a, b) => b.length - a.length)[0] ?? name;
 
 const oneHoldsTheOther = (a, b) =>
   a.every((word) => b.includes(word)) || b.every((word) => a.includes(word));

@@ -1,33 +1,36 @@
 import { fold } from "@morselway/rules/fold";
+import {
+  LIKENESS,
+  nameLikeness,
+  tellingWordOf,
+} from "../../venues/nameLikeness.js";
+import { queryWith } from "../../venues/queryWith.js";
+import { holdsWords } from "../../venues/searchText.js";
 
 const BRANCH_REACH_METERS = 25_000;
+const NEIGHBOUR_METERS = 300;
 
-/** What a receipt is matched against: the venue, and others in and around town with its name or its company. */
+const findConfusable = (db, venue) =>
+  queryWith(db, (bind) => {
+    const here = `earth_point(${bind(venue.lat)}, ${bind(venue.lng)})`;
+    return `select name, address, phone, same_company
+      from venues, lateral (
+        select tax_number = ${bind(venue.taxNumber)} or receipt_names && ${bind(venue.receiptNames)} as same_company
+      ) as company
+      where listed and id <> ${bind(venue.id)} and point <@ cube_enlarge(${here}, ${BRANCH_REACH_METERS}, 3)
+        and (same_company or point <-> ${here} <= ${NEIGHBOUR_METERS} or ${holdsWords(tellingWordOf(venue.name), bind)})`;
+  });
+
+/** What a receipt is matched against: the venue, and the others whose receipts could pass for its own. */
 export const readVenueToMatch = async ({ db }, venueId) => {
   const venue = await db.row(
-    "select name, receipt_names, tax_number, address, district, city, phone, country, lat, lng from venues where id = $1",
+    "select id, name, receipt_names, tax_number, address, district, city, phone, country, lat, lng from venues where id = $1",
     [venueId],
   );
-  const name = fold(venue.name);
-  const alike = await db.rows(
-    `select name, address, phone, same_company
-     from venues, lateral (select tax_number = $6 or receipt_names && $7 as same_company) as company
-     where listed and point <@ cube_enlarge(earth_point($2, $3), $4, 3)
-       and (same_company or strpos(search_text, $5) > 0) and id <> $1`,
-    [
-      venueId,
-      venue.lat,
-      venue.lng,
-      BRANCH_REACH_METERS,
-      name,
-      venue.taxNumber,
-      venue.receiptNames,
-    ],
-  );
-  return {
-    ...venue,
-    otherBranches: alike.filter(
-      (other) => other.sameCompany || fold(other.name) === name,
-    ),
-  };
+  const isBranch = ({ name, sameCompany }) =>
+    sameCompany ||
+    nameLikeness(name, venue.name) >= LIKENESS.sameButForKind ||
+    fold(name).startsWith(`${fold(venue.name)} `);
+  const neighbours = await findConfusable(db, venue);
+  return { ...venue, neighbours, otherBranches: neighbours.filter(isBranch) };
 };
