@@ -18,6 +18,13 @@ export const countRoutesOf = async (db, userId) =>
 // Up to ten centimetres. Routes from one venue would tie on distance, which lists page by.
 const nudged = (degrees) => degrees + Math.random() * 1e-6;
 
+/** Does a foreign key's work for stops, which are JSON. False if a purge has taken one's venue. */
+const holdVenues = async (tx, stops) =>
+  (await tx.run(
+    "select from venues where id = any($1) order by id for key share",
+    [stops.map(({ venueId }) => venueId)],
+  )) === stops.length;
+
 /** Writes `route` in place of `earlier`, which is null for a new one. False if another write came first. */
 export const writeRoute = async (db, route, earlier) => {
   const { meters, seconds } = sumLegs(route.legs);
@@ -51,13 +58,14 @@ export const writeRoute = async (db, route, earlier) => {
   const row = `(${Object.values(columns).map(bind)},
     earth_point(${bind(nudged(start.lat))}, ${bind(nudged(start.lng))}))`;
 
-  const written = await db.run(
-    earlier
-      ? `update routes set ${names} = ${row}
-         where id = $1 and revision = ${bind(earlier.revision)}
-           and owner_id is not distinct from $2 and withdrawn = ${bind(earlier.withdrawn)}`
-      : `insert into routes ${names} values ${row} on conflict (id) do nothing`,
-    values,
+  const statement = earlier
+    ? `update routes set ${names} = ${row}
+       where id = $1 and revision = ${bind(earlier.revision)}
+         and owner_id is not distinct from $2 and withdrawn = ${bind(earlier.withdrawn)}`
+    : `insert into routes ${names} values ${row} on conflict (id) do nothing`;
+  return db.transaction(
+    async (tx) =>
+      (await holdVenues(tx, route.stops)) &&
+      (await tx.run(statement, values)) === 1,
   );
-  return written === 1;
 };
