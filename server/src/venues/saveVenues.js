@@ -22,6 +22,9 @@ const pick = (venue, fields) =>
     [...PUBLIC_AND_QUERIED, ...fields].map((field) => [field, venue[field]]),
   );
 
+// A search for "pub" finds "pubs" too.
+const plural = (label) => label.replace(/s?$/, "s");
+
 const toRow = (venue) => ({
   ...pick(venue, ONLY_IN_COLUMNS),
   card: pick(venue, ONLY_IN_CARD),
@@ -29,8 +32,8 @@ const toRow = (venue) => ({
   searchText: toSearchText([
     venue.name,
     venue.district,
-    ...venue.cuisine.map((id) => CUISINES[id]),
-    KINDS[venue.kind],
+    ...venue.cuisine.map((id) => plural(CUISINES[id])),
+    plural(KINDS[venue.kind]),
     ...venue.tags.filter((tag) => tag === "vegan" || tag === "vegetarian"),
   ]),
 });

@@ -16,11 +16,20 @@ export const toSearchText = (texts) => {
   );
 };
 
+/** People write "and" where a sign has "&", and end a search like a sentence. */
+const wordsToFind = (text) => {
+  const words = text
+    .replace(/[?!]+$/, "")
+    .split(" ")
+    .filter((word) => !["", "and", "&", "+"].includes(word));
+  return words.length > 0 ? words : [text];
+};
+
 /** SQL: `search_text` holds every word of `q`. */
 export const holdsWords = (q, bind) => {
   const holds = (word) => `strpos(search_text, ${bind(word)}) > 0`;
   const ways = spellings(q).map((text) =>
-    text.split(" ").map(holds).join(" and "),
+    wordsToFind(text).map(holds).join(" and "),
   );
   return `(${ways.join(" or ")})`;
 };

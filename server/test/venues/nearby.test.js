@@ -80,6 +80,11 @@ test("search forgives the ways people type, and takes no wildcards", async () =>
       ["Döner Haus", "Doener Express"],
     ],
     [["doner", "kebab"], ["Döner Haus"]],
+    [
+      ["kebabs", "doner?", "Doner!", "doner and kebab", "doner & kebab"],
+      ["Döner Haus"],
+    ],
+    [["saft restaurants"], ["100% Saft"]],
     [["%"], ["100% Saft"]],
     [["_", "\\"], []],
   ];
