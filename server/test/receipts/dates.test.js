@@ -56,6 +56,8 @@ test("other numbers are no date", () => {
     "Tel 01.45.08.04.27",
     "08.04.27.45.01",
     "31.02.2027",
+    "Kasse V4.4.27",
+    "Sort code 08-04-27",
     "Ref 1108/04/2027",
     "2 Margarita 12.00",
     "2 Mayo 27.50",

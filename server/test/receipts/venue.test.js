@@ -40,6 +40,8 @@ for (const [name, ...header] of [
     "Angelina",
   ],
   ["Verde", "Casa Verde"],
+  ["Crown", "The Rose and", "Crown"],
+  ["Maria", "Casa Verde", "Served by", "Maria"],
   ["Casa Maria", "Casa Mario"],
   ["Golden Dragon", "Golden Dragon Palace"],
   ["Café Paradise", "Paradise Grill"],
@@ -130,6 +132,7 @@ test("an unknown branch is held, though it shares the street, the phone or the h
   for (const receipt of [
     { header: ["Casa Verde", "310 Mill Road"] },
     { header: ["Casa Verde", "4 Mill Road"] },
+    { header: ["Casa Verde", "Terminal 5", "Heathrow TW6 2GA"] },
     { header: ["Casa Verde", "88 Harbour St", venue.phone] },
     {
       header: ["Casa Verde", "88 Harbour St"],
@@ -141,6 +144,18 @@ test("an unknown branch is held, though it shares the street, the phone or the h
       ["other_branch"],
       receipt.header.join(),
     );
+});
+
+test("the same street and number in another town is another branch", () => {
+  const holdsIn = (town) =>
+    holdsAt(
+      { address: "Hauptstraße 5, 52062 Aachen" },
+      "Casa Verde",
+      "Hauptstr. 5",
+      town,
+    );
+  assert.deepEqual(holdsIn("50667 Köln"), ["other_branch"]);
+  assert.deepEqual(holdsIn("52064 Aachen"), []);
 });
 
 test("a neighbour in the same building doesn't name the venue by its street or a dish", () => {

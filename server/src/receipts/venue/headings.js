@@ -15,6 +15,8 @@ const GREETING =
   /^\W*(\welcome ?to|(herzlich ?)?willkommen ?(beim?|im)|bienvenue ?(chez|au))/i;
 const COMPANY_NUMBER = /(#\s*\d+|[(（][^(（]*\d[^(（]*)\W*$/;
 const SHOP_NUMBER = /\d{3,}$/;
+// The line under "The Rose and" or "Served by" is no name of its own.
+const RUNS_ON = /(&|\b(and|und|et|by):?)\s*$/i;
 
 export const bareHeading = (line) =>
   line
@@ -26,7 +28,11 @@ export const bareHeading = (line) =>
 /** Each header line, alone and with the next, since a long name wraps. */
 export const headingsOf = (header) =>
   header
-    .flatMap((line, row) => [line, `${line} ${header[row + 1] ?? ""}`])
+    .flatMap((line, row) =>
+      RUNS_ON.test(header[row - 1] ?? "")
+        ? []
+        : [line, `${line} ${header[row + 1] ?? ""}`],
+    )
     .map((line) => unspaced(bareHeading(line)))
     .filter((heading) => heading.length <= LONGEST_HEADING);
 

@@ -1,6 +1,6 @@
 import { digitsOf, headerOf, isPriced, plain, skeleton } from "../print.js";
 import { opensWith } from "./names.js";
-import { findAddressLines, parseAddress } from "./streets.js";
+import { findAddressLines, parseAddress, postalAreaOf } from "./streets.js";
 
 // The end of a phone number is the same with or without its country and area codes.
 const PHONE_DIGITS = 7;
@@ -29,11 +29,19 @@ const findMarks = (place, lines) => {
   return marks;
 };
 
+const isInAnotherTown = ({ address }, header) => {
+  const own = postalAreaOf(address);
+  const printed = header.map(postalAreaOf).filter(Boolean);
+  return own && printed.length > 0 && !printed.includes(own);
+};
+
 /** Branches share streets, phone lines and a head office in the small print, but not the door in the header. */
 const printsAnotherAddress = (venue, lines) => {
   const { keys, number } = parseAddress(venue.address);
-  const marks = findMarks(venue, headerOf(lines).map(plain));
-  if (keys.length === 0 || marks.has(number ? "door" : "street")) return false;
+  if (keys.length === 0) return false;
+  const header = headerOf(lines).map(plain);
+  if (findMarks(venue, header).has(number ? "door" : "street"))
+    return isInAnotherTown(venue, header);
 
   const ownParts = venue.address.split(",").map(skeleton);
   return findAddressLines(lines, venue.name).some(

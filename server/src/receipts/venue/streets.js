@@ -8,7 +8,13 @@ const ADDRESS_LINES = 8;
 const NAME_THEN_NUMBER = /^\p{L}[\p{L}\s.'-]{2,}\d{1,3}(?! ?\d|[.:%])/u;
 const NUMBER_THEN_NAME = /^(no\W*)?\d{1,5}[\s,.]*\p{L}[\p{L}\s.']{6,}/u;
 const POSTCODE_THEN_TOWN = /\d{5} ?\p{L}{4}/u;
-const SHAPES = [NAME_THEN_NUMBER, NUMBER_THEN_NAME, POSTCODE_THEN_TOWN];
+const BRITISH_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}$/;
+const SHAPES = [
+  NAME_THEN_NUMBER,
+  NUMBER_THEN_NAME,
+  POSTCODE_THEN_TOWN,
+  BRITISH_POSTCODE,
+];
 
 const isOneOf = (vocabulary) => (word) => vocabulary.includes(skeleton(word));
 const isStreetType = isOneOf(STREET_TYPES);
@@ -45,6 +51,10 @@ export const parseAddress = (address) => {
     number: street.match(/\b\d+(?=\p{L}?(?!\p{L}|\d))/u)?.[0] ?? null,
   };
 };
+
+/** The first digits of a postcode, which tell one town from another. */
+export const postalAreaOf = (text) =>
+  POSTCODE_THEN_TOWN.exec(text)?.[0].slice(0, 2);
 
 const looksLikeAnAddress = (line) => {
   const words = wordsOf(line.replace(/\d+/g, " "));
