@@ -34,3 +34,6 @@ export const spellings = (text) => {
     .replace(/[äöüøå]/g, (letter) => SPELT_OUT[letter]);
   return [...new Set([fold(text), fold(speltOut)])];
 };
+
+/** A text's folded words, without any signs. */
+export const wordsIn = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { pageQuery, positionQuery, typedText } from "../input.js";
-import { venue, venueId } from "../venues/schemas.js";
+import { searchText, venue, venueId } from "../venues/schemas.js";
 
 const PERK_TEXT_MAX = 60;
 export const PERK_LIMIT = { min: 1, max: 20 };
@@ -42,7 +42,7 @@ export const staffedBusiness = memberBusiness.extend({
 });
 
 export const businessQuery = pageQuery.extend({
-  q: typedText("The search", { max: 100 }).default(""),
+  q: searchText,
 });
 
 export const businessPage = z.object({

@@ -95,7 +95,7 @@ export const leg = z.object({
   ),
 });
 
-export const stop = z.object({
+const stop = z.object({
   venueId,
   order: z.int(),
   stayMinutes: stayMinutes.nullable(),

@@ -11,7 +11,5 @@ const USUAL_STAYS = {
   biergarten: 90,
 };
 
-export const defaultStayMinutes = (kind) => USUAL_STAYS[kind];
-
 export const stayMinutesAt = (stop) =>
-  stop.stayMinutes ?? defaultStayMinutes(stop.venue.kind);
+  stop.stayMinutes ?? USUAL_STAYS[stop.venue.kind];

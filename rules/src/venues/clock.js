@@ -1,5 +1,6 @@
 export const DAY_MINUTES = 24 * 60;
 
+export const DAY_SECONDS = DAY_MINUTES * 60;
 export const MINUTE_MS = 60_000;
 
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
@@ -14,10 +15,12 @@ export const WEEKDAYS = [
   "Sunday",
 ];
 
-const dateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
+export const utcDateOf = (instant) =>
+  new Date(instant).toISOString().slice(0, 10);
 
 /** Dates are "YYYY-MM-DD". */
-export const addDays = (date, days) => dateAt(Date.parse(date) + days * DAY_MS);
+export const addDays = (date, days) =>
+  utcDateOf(Date.parse(date) + days * DAY_MS);
 
 /** Monday is 0. */
 export const weekdayOf = (date) => (new Date(date).getUTCDay() + 6) % 7;
@@ -31,7 +34,7 @@ export const wallClock = (venue, instant) => {
   const ms = new Date(instant).getTime();
   const local = ms + offsetMsAt(venue, ms);
   return {
-    date: dateAt(local),
+    date: utcDateOf(local),
     minutes: Math.floor((local % DAY_MS) / MINUTE_MS),
   };
 };

@@ -10,6 +10,7 @@ import {
 import { CUISINES } from "./cuisines.js";
 import {
   ATMOSPHERES,
+  DIETS,
   KINDS,
   PREFERENCE_TAGS,
   RADIUS_KM,
@@ -62,7 +63,7 @@ export const venue = z.object({
   priceLevel: priceLevel.nullable(),
   atmosphere: z.array(atmosphere),
   tags: z.array(preferenceTag),
-  onlyDiet: z.enum(["vegan", "vegetarian"]).nullable(),
+  onlyDiet: z.enum(DIETS).nullable(),
   confirmedByDiners: z.array(z.string()),
   externalRating: z.number().nullable(),
   externalRatingCount: z.int().nullable(),
@@ -86,7 +87,7 @@ export const venue = z.object({
 
 const queryFlag = z.stringbool().or(z.boolean()).default(false);
 
-const searchText = typedText("The search", { max: 100 }).default("");
+export const searchText = typedText("The search", { max: 100 }).default("");
 
 export const areaQuery = positionQuery.extend({
   radiusKm: queryNumber(

@@ -6,6 +6,9 @@ export const PREFERENCE_TAGS = {
   view: "With a view",
 };
 
+/** The stricter first. */
+export const DIETS = ["vegan", "vegetarian"];
+
 export const ATMOSPHERES = {
   cosy: "Cosy",
   casual: "Casual",
@@ -29,6 +32,9 @@ export const KINDS = {
   biergarten: "Beer garden",
 };
 
+export const MEAL_KINDS = ["restaurant", "fast_food", "food_court"];
+export const DRINK_KINDS = ["bar", "pub", "biergarten"];
+
 export const STATUSES = {
   open: "In business",
   closed_for_now: "Closed for now",
@@ -49,6 +55,7 @@ export const RADIUS_KM = { min: 0.5, default: 2, max: 10 };
 export const describeTag = ({ onlyDiet }, tag) => {
   if (tag === onlyDiet || (tag === "vegetarian" && onlyDiet))
     return `Fully ${tag}`;
-  const isDiet = tag === "vegan" || tag === "vegetarian";
-  return isDiet ? `${PREFERENCE_TAGS[tag]} options` : PREFERENCE_TAGS[tag];
+  return DIETS.includes(tag)
+    ? `${PREFERENCE_TAGS[tag]} options`
+    : PREFERENCE_TAGS[tag];
 };

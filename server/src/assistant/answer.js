@@ -1,4 +1,5 @@
 import { MAX_SUGGESTIONS } from "@morselway/rules/assistant";
+import { DAY_SECONDS } from "@morselway/rules/venues/clock";
 import { readPreferences } from "../accounts/preferences.js";
 import { Refusal } from "../errors.js";
 import { refund, spend } from "../system/rateLimit.js";
@@ -11,7 +12,7 @@ import { readQuestion } from "./wishes/readQuestion.js";
 const QUESTIONS_A_DAY = {
   name: "assistant questions",
   max: 30,
-  seconds: 24 * 60 * 60,
+  seconds: DAY_SECONDS,
   message:
     "You've asked your 30 questions for today. The wheel and Plan my day still work.",
 };

@@ -1,6 +1,7 @@
+import { MEAL_KINDS } from "@morselway/rules/venues/vocabulary";
+import { distinct, withinBudget } from "../venues/choosing.js";
 import { findNearby } from "../venues/nearby.js";
-import { distinct, withinBudget } from "./choosing.js";
-import { appeal, isNamed, isUnwanted, MEAL_KINDS, wishFit } from "./fit.js";
+import { appeal, isNamed, isUnwanted, wishFit } from "./fit.js";
 import { broaderThan, withNarrower } from "./wishes/dishes.js";
 
 const MAX_CANDIDATES = 30;

@@ -1,9 +1,8 @@
+import { wordsIn } from "@morselway/rules/fold";
 import { openStateAt } from "@morselway/rules/venues/hours";
-import { merit } from "./choosing.js";
+import { MEAL_KINDS } from "@morselway/rules/venues/vocabulary";
+import { merit } from "../venues/choosing.js";
 import { broaderThan, withNarrower } from "./wishes/dishes.js";
-import { wordsIn } from "./wishes/lexicon.js";
-
-export const MEAL_KINDS = ["restaurant", "fast_food", "food_court"];
 
 const overlaps = (wanted, had) => wanted.some((id) => had.includes(id));
 

@@ -1,6 +1,7 @@
 import { LONGEST_ANSWER_SECONDS } from "@morselway/rules/assistant";
 import * as z from "zod";
 import { SetupError } from "../errors.js";
+import { httpAddress } from "../http/httpAddress.js";
 import { createChatCompletionsModel } from "./chatCompletions.js";
 import { assistantEndpoints } from "./endpoints.js";
 
@@ -12,10 +13,7 @@ const toApiBase = (address) => {
 
 export default {
   settings: {
-    MODEL_URL: z
-      .url({ protocol: /^https?$/, error: "must be an http(s) address" })
-      .transform(toApiBase)
-      .optional(),
+    MODEL_URL: httpAddress.transform(toApiBase).optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
     MODEL_TIMEOUT_SECONDS: z.coerce

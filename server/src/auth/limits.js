@@ -1,5 +1,6 @@
+import { DAY_SECONDS } from "@morselway/rules/venues/clock";
+
 const MINUTE = 60;
-const DAY = 24 * 60 * MINUTE;
 
 export const TRIES_PER_CODE = 5;
 
@@ -26,7 +27,7 @@ export const GUESS_LIMITS = {
   email: {
     name: "guesses at an address",
     max: 15,
-    seconds: DAY,
+    seconds: DAY_SECONDS,
     message:
       "Too many wrong codes for that address. Use the link in the sign-in e-mail, or try tomorrow.",
   },

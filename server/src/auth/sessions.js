@@ -1,8 +1,9 @@
+import { DAY_MS } from "@morselway/rules/venues/clock";
 import { jwtVerify, SignJWT } from "jose";
 import { Refusal } from "../errors.js";
 import { keyFor } from "./keys.js";
 
-const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
+const IDLE_LIMIT_MS = 60 * DAY_MS;
 
 const sessionEnded = () =>
   new Refusal(401, "session_ended", "Your session has ended. Sign in again.");

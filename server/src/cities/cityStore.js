@@ -1,6 +1,6 @@
 import { fold } from "@morselway/rules/fold";
 import { distanceMeters } from "@morselway/rules/geo";
-import { queryWith } from "../venues/queryWith.js";
+import { queryWith } from "../database/queryWith.js";
 import { holdsWords, toSearchText } from "../venues/searchText.js";
 
 const MAX_DISTRICTS = 50;

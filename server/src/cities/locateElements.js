@@ -1,3 +1,4 @@
+import { mean } from "@morselway/rules/numbers";
 import { readExtract } from "./readExtract.js";
 
 const collect = async (file, type, ids, pick) => {
@@ -14,9 +15,6 @@ const collect = async (file, type, ids, pick) => {
 
 const membersOf = ({ members = [] }, type) =>
   members.filter((member) => member.type === type).map(({ ref }) => ref);
-
-const mean = (numbers) =>
-  numbers.reduce((sum, number) => sum + number) / numbers.length;
 
 const wrap = (degrees) => degrees - 360 * Math.round(degrees / 360);
 

@@ -1,5 +1,5 @@
 import { tidyCuisines } from "@morselway/rules/venues/cuisines";
-import { KINDS } from "@morselway/rules/venues/vocabulary";
+import { DIETS, KINDS } from "@morselway/rules/venues/vocabulary";
 import { toWebsite } from "../venues/website.js";
 
 const MAX_TAG_LENGTH = 255;
@@ -7,8 +7,6 @@ const MAX_TAG_LENGTH = 255;
 const NUMBER_FIRST_COUNTRIES = new Set(
   "AU CA FR GB HK IE IN LU MY NZ PH SG TH US VN ZA".split(" "),
 );
-
-const DIETS = ["vegan", "vegetarian"];
 
 const TAG_KEYS = {
   vegan: ["diet:vegan"],

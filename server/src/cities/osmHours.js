@@ -1,6 +1,7 @@
 import {
   addDays,
   DAY_MINUTES,
+  utcDateOf,
   weekdayOf,
   WEEKDAYS,
 } from "@morselway/rules/venues/clock";
@@ -151,7 +152,7 @@ const hoursOf = (place, today) => {
  */
 export const withHours = (facts, instant) => {
   if (!facts.hoursText) return facts;
-  const today = instant.toISOString().slice(0, 10);
+  const today = utcDateOf(instant);
   // Wall-clock hours come out right in a zone whose clocks never change.
   const zone = FOLLOWS_THE_SUN.test(facts.hoursText) ? facts.timeZone : "UTC";
   return { ...facts, ...quietlyInZone(zone, () => hoursOf(facts, today)) };

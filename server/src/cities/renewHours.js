@@ -1,3 +1,4 @@
+import { utcDateOf } from "@morselway/rules/venues/clock";
 import { recordManyFacts } from "../venues/facts.js";
 import { lockNewVenues } from "../venues/linkRecords.js";
 
@@ -10,7 +11,7 @@ const renewBatch = (context) =>
     await lockNewVenues(tx);
     const due = await tx.rows(
       "select source_id, venue_id, facts from venue_facts where facts ->> 'hoursDueOn' <= $1 limit $2",
-      [context.now().toISOString().slice(0, 10), BATCH],
+      [utcDateOf(context.now()), BATCH],
     );
     if (due.length === 0) return false;
 

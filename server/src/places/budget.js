@@ -1,8 +1,8 @@
+import { DAY_SECONDS } from "@morselway/rules/venues/clock";
 import { clientOf } from "../auth/clientOf.js";
 import { hashSecret } from "../auth/keys.js";
 import { refund, trySpend } from "../system/rateLimit.js";
 
-const DAY_SECONDS = 86_400;
 const SHARES_IN_BUDGET = 4;
 const BUDGET_SETTINGS = {
   places: "PLACES_DAILY_CALLS",

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@morselway/rules/venues/clock";
 import * as z from "zod";
 import { SetupError } from "../errors.js";
+import { httpAddress } from "../http/httpAddress.js";
 import { httpProvider } from "./provider/httpProvider.js";
 
 const CONNECTION = ["PLACES_URL", "PLACES_KEY", "PLACES_LABEL"];
@@ -11,9 +12,7 @@ const calls = z.coerce
   .pipe(z.int32().min(0));
 
 export const placeSettings = {
-  PLACES_URL: z
-    .url({ protocol: /^https?$/, error: "must be an http(s) address" })
-    .optional(),
+  PLACES_URL: httpAddress.optional(),
   PLACES_KEY: z
     .string()
     .regex(/^[!-~]+$/, "must be plain characters without spaces")

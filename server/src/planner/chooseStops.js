@@ -1,4 +1,5 @@
 import { distanceMeters } from "@morselway/rules/geo";
+import { sum } from "@morselway/rules/numbers";
 import { estimateLeg } from "@morselway/rules/routes/legs";
 import { minutesAfter, travelMinutes } from "@morselway/rules/routes/timetable";
 import { toInstant } from "@morselway/rules/venues/clock";
@@ -12,7 +13,6 @@ const FINALISTS = 2;
 const APPROACH_SHARE = 0.25;
 
 const byCost = (one, other) => one.cost - other.cost;
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 const visitsOnTime = (wish, course) => {
   const arrivesAt = toInstant(wish.localClock, {

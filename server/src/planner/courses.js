@@ -1,5 +1,6 @@
+import { DRINK_KINDS } from "@morselway/rules/venues/vocabulary";
+
 const HOUR = 60;
-const DRINKS = ["bar", "pub", "biergarten"];
 
 // `from` and `to` are the hours between which a course may begin. At a meal, liked cuisines count.
 const course = (label, kinds, [from, to], stayMinutes) => ({
@@ -10,12 +11,12 @@ const course = (label, kinds, [from, to], stayMinutes) => ({
   stayMinutes,
   longestWait: 2 * HOUR,
   isMeal: kinds.includes("restaurant"),
-  servesFood: kinds !== DRINKS,
+  servesFood: kinds !== DRINK_KINDS,
 });
 
-const aperitif = course("Aperitif", DRINKS, [16, 19.5], 60);
+const aperitif = course("Aperitif", DRINK_KINDS, [16, 19.5], 60);
 const dinner = course("Dinner", ["restaurant"], [18, 21.5], 90);
-const drinks = course("Drinks", DRINKS, [19, 24], 75);
+const drinks = course("Drinks", DRINK_KINDS, [19, 24], 75);
 
 export const COURSES = {
   day_to_night: [
@@ -32,7 +33,7 @@ export const COURSES = {
     course("Starter", ["restaurant"], [12, 20], 45),
     course("Main course", ["restaurant"], [12, 21], 75),
     course("Dessert", ["cafe", "ice_cream"], [12, 20.5], 40),
-    { ...course("Digestif", DRINKS, [16, 24], 45), longestWait: 0 },
+    { ...course("Digestif", DRINK_KINDS, [16, 24], 45), longestWait: 0 },
   ],
   cafe_crawl: [
     course("First cup", ["cafe"], [8, 17], 40),
@@ -44,7 +45,7 @@ export const COURSES = {
     aperitif,
     dinner,
     drinks,
-    course("Nightcap", DRINKS, [21, 25], 45),
+    course("Nightcap", DRINK_KINDS, [21, 25], 45),
   ],
 };
 

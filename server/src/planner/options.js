@@ -1,5 +1,5 @@
 import { toInstant } from "@morselway/rules/venues/clock";
-import { distinct, withinBudget } from "../assistant/choosing.js";
+import { distinct, withinBudget } from "../venues/choosing.js";
 import { findNearby } from "../venues/nearby.js";
 import { dietOf } from "./visit.js";
 
@@ -47,17 +47,15 @@ export const findOptions = async (
     { limit: NEAREST / 2 },
   ];
   const pages = await Promise.all(
-    filters
-      .filter(Boolean)
-      .map((filter) =>
-        findNearby(context, {
-          ...area,
-          kinds: course.kinds,
-          prefer: preferences.tags,
-          limit: OF_EACH_SORT,
-          ...filter,
-        }),
-      ),
+    filters.filter(Boolean).map((filter) =>
+      findNearby(context, {
+        ...area,
+        kinds: course.kinds,
+        prefer: preferences.tags,
+        limit: OF_EACH_SORT,
+        ...filter,
+      }),
+    ),
   );
   return distinct(pages.flatMap(({ venues }) => venues));
 };

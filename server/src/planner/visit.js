@@ -1,9 +1,9 @@
 import { minutesAfter } from "@morselway/rules/routes/timetable";
 import { toInstant } from "@morselway/rules/venues/clock";
 import { openStateDuring } from "@morselway/rules/venues/hours";
-import { merit } from "../assistant/choosing.js";
+import { DIETS } from "@morselway/rules/venues/vocabulary";
+import { merit } from "../venues/choosing.js";
 
-const DIETS = ["vegan", "vegetarian"];
 const LATENESS_MINUTES = 60;
 
 // Every cost is in metres: how much further a diner would go to be spared it.

@@ -1,4 +1,4 @@
-import { fold } from "@morselway/rules/fold";
+import { wordsIn } from "@morselway/rules/fold";
 
 const HEADER_LINES = 10;
 const LOOKALIKES = { 0: "o", 1: "i", l: "i", 5: "s" };
@@ -17,8 +17,7 @@ export const plain = (line) =>
     .toLowerCase()
     .replaceAll("ı", "i");
 
-export const wordsOf = (text) =>
-  fold(plain(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
+export const wordsOf = (text) => wordsIn(plain(text));
 
 export const unspaced = (text) => wordsOf(text).join("");
 

@@ -1,10 +1,11 @@
+import { DAY_SECONDS } from "@morselway/rules/venues/clock";
 import { spend } from "../system/rateLimit.js";
 import { findOtherAuthor } from "./subjects.js";
 
 const REPORTS = {
   name: "reports",
   max: 30,
-  seconds: 86_400,
+  seconds: DAY_SECONDS,
   message: "You have sent a lot of reports today. Try again tomorrow.",
 };
 

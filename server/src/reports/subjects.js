@@ -1,4 +1,4 @@
-import { Refusal } from "../errors.js";
+import { noLongerThere, Refusal } from "../errors.js";
 
 /** Who wrote a review or route that others can see. Refuses when that is `user`. */
 export const findOtherAuthor = async (db, user, { reviewId, routeId }) => {
@@ -9,7 +9,7 @@ export const findOtherAuthor = async (db, user, { reviewId, routeId }) => {
        select owner_id from routes where id = $2 and visibility <> 'private')`,
     [reviewId, routeId],
   );
-  if (!author) throw new Refusal(404, "not_found", "That is no longer there.");
+  if (!author) throw noLongerThere();
   if (author.id === user.id)
     throw new Refusal(400, "own_work", "You wrote this yourself.");
   return author;

@@ -5,7 +5,7 @@ import {
   reviewStanding,
   venueReviewsPage,
 } from "@morselway/rules/reviews/schemas";
-import { venueId } from "@morselway/rules/venues/schemas";
+import { venueParams } from "@morselway/rules/venues/schemas";
 import * as z from "zod";
 import { readVenue } from "../venues/read.js";
 import {
@@ -17,7 +17,6 @@ import {
 import { listVenueReviews } from "./venueReviews.js";
 import { findWaitEnd } from "./waits.js";
 
-const venueParams = z.object({ id: venueId });
 const reviewParams = z.object({ id: z.uuid() });
 
 export const reviewEndpoints = (api, context) => {

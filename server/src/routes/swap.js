@@ -1,5 +1,6 @@
 import { minutesAfter } from "@morselway/rules/routes/timetable";
 import { openStateDuring } from "@morselway/rules/venues/hours";
+import { DRINK_KINDS, MEAL_KINDS } from "@morselway/rules/venues/vocabulary";
 import { findNearby } from "../venues/nearby.js";
 import { readVenue } from "../venues/read.js";
 
@@ -7,11 +8,7 @@ const SWAPS_OFFERED = 8;
 const CANDIDATES = 100;
 const RADIUS_KM = { walk: 1.5, drive: 5 };
 
-const INTERCHANGEABLE_KINDS = [
-  ["bar", "pub", "biergarten"],
-  ["cafe", "ice_cream"],
-  ["restaurant", "fast_food", "food_court"],
-];
+const INTERCHANGEABLE_KINDS = [DRINK_KINDS, ["cafe", "ice_cream"], MEAL_KINDS];
 
 const countShared = (some, others) =>
   some.filter((item) => others.includes(item)).length;

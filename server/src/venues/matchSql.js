@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_METERS, toRadians } from "@morselway/rules/geo";
+import { once } from "../database/queryWith.js";
 import { isOpenAt } from "./openSql.js";
-import { once } from "./queryWith.js";
 import { holdsWords } from "./searchText.js";
 
 // As in the `band` column.

@@ -2,8 +2,8 @@ import { distanceMeters } from "@morselway/rules/geo";
 import { RADIUS_KM } from "@morselway/rules/venues/vocabulary";
 import * as z from "zod";
 import { readCursor, toPage } from "../database/cursor.js";
+import { once, queryWith } from "../database/queryWith.js";
 import { chordTo, isMatch } from "./matchSql.js";
-import { once, queryWith } from "./queryWith.js";
 import { PUBLIC_COLUMNS, toVenue } from "./read.js";
 import {
   FIVE_STARS,

@@ -1,6 +1,6 @@
 import { toRadians } from "@morselway/rules/geo";
+import { queryWith } from "../database/queryWith.js";
 import { isInside, isMatch, KM_PER_DEGREE } from "./matchSql.js";
-import { queryWith } from "./queryWith.js";
 
 const MAX_MAP_POINTS = 1000;
 const CELLS_PER_RADIUS = 8;

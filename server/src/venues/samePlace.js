@@ -1,11 +1,11 @@
 import { fold } from "@morselway/rules/fold";
 import { distanceMeters } from "@morselway/rules/geo";
 import { LIKENESS, nameLikeness } from "./nameLikeness.js";
+import { phoneEndingOf } from "./phone.js";
 
 // One source pins the door, another the middle of the building.
 const REACH_METERS = 80;
 const SAME_DOOR_METERS = 15;
-const PHONE_DIGITS = 7;
 
 // Scores are in meters: each piece of evidence is worth being this much nearer.
 const EVIDENCE_METERS = 100;
@@ -17,8 +17,6 @@ const agreement = (a, b) => (a && b ? (a === b ? 1 : -1) : 0);
 const houseNumberOf = ({ address }) =>
   fold(address ?? "").match(/\b\d{1,4}(?!\d)/)?.[0];
 
-const lineOf = ({ phone }) => phone?.replace(/\D/g, "").slice(-PHONE_DIGITS);
-
 /** Higher is likelier to be one place. Null when they can't be. */
 const scorePair = (a, b) => {
   const meters = distanceMeters(a, b);
@@ -27,7 +25,7 @@ const scorePair = (a, b) => {
 
   const evidence =
     agreement(houseNumberOf(a), houseNumberOf(b)) +
-    agreement(lineOf(a), lineOf(b));
+    agreement(phoneEndingOf(a), phoneEndingOf(b));
   const isBackedUp =
     evidence > 0 || (evidence === 0 && meters <= SAME_DOOR_METERS);
   if (evidence === -2 || (likeness === LIKENESS.partial && !isBackedUp))

@@ -1,5 +1,5 @@
 import { CUISINES } from "@morselway/rules/venues/cuisines";
-import { KINDS } from "@morselway/rules/venues/vocabulary";
+import { DIETS, KINDS } from "@morselway/rules/venues/vocabulary";
 import { toOpenColumns } from "./openSql.js";
 import { toSearchText } from "./searchText.js";
 
@@ -34,7 +34,7 @@ const toRow = (venue) => ({
     venue.district,
     ...venue.cuisine.map((id) => plural(CUISINES[id])),
     plural(KINDS[venue.kind]),
-    ...venue.tags.filter((tag) => tag === "vegan" || tag === "vegetarian"),
+    ...venue.tags.filter((tag) => DIETS.includes(tag)),
   ]),
 });
 

@@ -26,7 +26,7 @@ export const cafe = (name, tags) => ({ amenity: "cafe", name, ...tags });
 export const osm = (...elements) =>
   `<?xml version="1.0" encoding="UTF-8"?>\n<osm version="0.6">\n${elements.join("\n")}\n</osm>\n`;
 
-export const writeExtract = async ({ settings }, content, ending = ".osm") => {
+const writeExtract = async ({ settings }, content, ending = ".osm") => {
   const file = join(settings.DATA_DIR, randomUUID() + ending);
   await writeFile(file, content);
   return file;

@@ -1,13 +1,9 @@
+import { mean } from "@morselway/rules/numbers";
 import { PRICE_LEVELS } from "@morselway/rules/venues/vocabulary";
 
 const SUBJECT = ["cuisines", "kinds", "dishes", "names"];
 const CONDITIONS = ["diet", "setting", "atmosphere", "budget"];
 const MIDDLE_PRICE = 2.5;
-
-const mean = (values) =>
-  values.length > 0
-    ? values.reduce((sum, value) => sum + value) / values.length
-    : null;
 
 const relativeBudget = (cues, earlier) => {
   const shownPrices =

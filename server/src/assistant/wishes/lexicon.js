@@ -1,4 +1,4 @@
-import { fold } from "@morselway/rules/fold";
+import { wordsIn } from "@morselway/rules/fold";
 import { CUISINE_WORDS } from "@morselway/rules/venues/cuisineWords";
 import { distance } from "fastest-levenshtein";
 import { DISHES } from "./dishes.js";
@@ -16,8 +16,6 @@ const KINDS_SERVING = {
   breakfast: ["cafe"],
   ice_cream: ["ice_cream"],
 };
-
-export const wordsIn = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 const keyOf = (words) =>
   words

@@ -1,4 +1,5 @@
-const DRINKS = ["bar", "pub", "biergarten"];
+import { DRINK_KINDS } from "@morselway/rules/venues/vocabulary";
+
 const CHEAP = { budget: [1, 2] };
 
 /**
@@ -49,7 +50,7 @@ export const PHRASES = [
   ["cafe coffee_shop", { kinds: ["cafe"] }],
   ["pub beer pint ale", { kinds: ["pub", "biergarten"] }],
   ["bar cocktail wine", { kinds: ["bar"] }],
-  ["drink nightcap aperitif", { kinds: DRINKS }],
+  ["drink nightcap aperitif", { kinds: DRINK_KINDS }],
   ["beer_garden biergarten", { kinds: ["biergarten"] }],
   [
     "fast_food quick snack takeaway take_away takeout street_food hurry",

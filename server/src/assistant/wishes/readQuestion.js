@@ -1,4 +1,5 @@
-import { termsIn, wordsIn } from "./lexicon.js";
+import { wordsIn } from "@morselway/rules/fold";
+import { termsIn } from "./lexicon.js";
 
 // "I don't really feel like any pizza."
 const REACH_OF_NOT = 5;

@@ -1,3 +1,4 @@
+import { utcDateOf } from "@morselway/rules/venues/clock";
 import { plain } from "../print.js";
 import { isStamp } from "./isStamp.js";
 import { monthNamed } from "./months.js";
@@ -42,7 +43,7 @@ const dayOf = (year, month, day) => {
   const date = new Date(Date.UTC(2000 + (year % 100), month - 1, day));
   const exists =
     date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(day);
-  return exists ? date.toISOString().slice(0, 10) : null;
+  return exists ? utcDateOf(date) : null;
 };
 
 const readNumbers = ({ first, second, year }, { country, twelveHour }) => {

@@ -1,3 +1,4 @@
+import { sum } from "@morselway/rules/numbers";
 import { normalizeInputToRgb } from "paddleocr";
 import sharp from "sharp";
 import { heightOf, joinIntoLines, widthOf } from "./lines.js";
@@ -11,8 +12,6 @@ const CLEARLY_UPRIGHT = 0.85;
 const STRETCH = 1.8;
 const CLEAR = 0.9;
 const LEGIBLE = 0.6;
-
-const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
 
 const findPrint = async (models, jpeg, degrees) => {
   const { data, info } = await sharp(jpeg)

@@ -1,9 +1,7 @@
+import { phoneEndingOf } from "../../venues/phone.js";
 import { digitsOf, headerOf, isPriced, plain, skeleton } from "../print.js";
 import { opensWith } from "./names.js";
 import { findAddressLines, parseAddress, postalAreaOf } from "./streets.js";
-
-// The end of a phone number is the same with or without its country and area codes.
-const PHONE_DIGITS = 7;
 
 /** A postcode may have run into it. */
 const hasHouseNumber = (line, number) =>
@@ -12,7 +10,7 @@ const hasHouseNumber = (line, number) =>
 /** Which of a place's street, door and phone are printed, each with its value. */
 const findMarks = (place, lines) => {
   const { keys, number } = parseAddress(place.address);
-  const phone = digitsOf(place.phone?.split(";")[0] ?? "").slice(-PHONE_DIGITS);
+  const phone = phoneEndingOf(place);
   const onStreet = lines.filter((line) =>
     keys.some((key) => skeleton(line).includes(key)),
   );
@@ -21,10 +19,7 @@ const findMarks = (place, lines) => {
   if (onStreet.length > 0) marks.set("street", keys[0]);
   if (number && onStreet.some((line) => hasHouseNumber(line, number)))
     marks.set("door", `${keys[0]} ${number}`);
-  if (
-    phone.length === PHONE_DIGITS &&
-    lines.some((line) => digitsOf(line).includes(phone))
-  )
+  if (phone && lines.some((line) => digitsOf(line).includes(phone)))
     marks.set("phone", phone);
   return marks;
 };

@@ -1,10 +1,10 @@
 import { fold } from "@morselway/rules/fold";
+import { queryWith } from "../../database/queryWith.js";
 import {
   LIKENESS,
   nameLikeness,
   tellingWordOf,
 } from "../../venues/nameLikeness.js";
-import { queryWith } from "../../venues/queryWith.js";
 import { holdsWords } from "../../venues/searchText.js";
 
 const BRANCH_REACH_METERS = 25_000;
