@@ -22,12 +22,8 @@ const useAsking = () => {
     setSent(text);
     if (text === typed) setTyped("");
     const { data: reply, error: failure } = await post({ text, ...centre });
-    if (failure?.code !== "offline") {
-      AccessibilityInfo.announceForAccessibility(
-        reply?.text ?? failure.message,
-      );
-      return;
-    }
+    if (reply) AccessibilityInfo.announceForAccessibility(reply.text);
+    if (failure?.code !== "offline") return;
     showError("The assistant needs a connection. Your question is still here.");
     setTyped((typedSince) => `${text} ${typedSince}`.trim());
     reset();
