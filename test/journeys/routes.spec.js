@@ -24,6 +24,17 @@ const openOwnRoute = async (page, server) => {
   };
 };
 
+const dragStop = async (page, from, to) => {
+  const handles = page.getByTestId("drag-handle");
+  await handles.nth(from).hover();
+  const { x, y, width, height } = await handles.nth(to).boundingBox();
+  await page.mouse.down();
+  await expect(page.getByTestId("lifted-stop")).toBeVisible();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+  await page.mouse.up();
+  await expect(page.getByTestId("lifted-stop")).toBeHidden();
+};
+
 test("saving a route with one stop asks for two, and with two it is saved", async ({
   page,
   server,
@@ -66,15 +77,7 @@ test("dragging a stop recalculates and saves the legs and the total", async ({
 }) => {
   const { route, reread } = await openOwnRoute(page, server);
   await tap(page, "Edit");
-  const handles = page.getByTestId("drag-handle");
-  await handles.first().hover();
-  const target = await handles.last().boundingBox();
-  await page.mouse.down();
-  await expect(page.getByTestId("lifted-stop")).toBeVisible();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, {
-    steps: 20,
-  });
-  await page.mouse.up();
+  await dragStop(page, 0, 2);
 
   const reordered = [NAMES[1], NAMES[2], NAMES[0]];
   await expect(page.getByTestId("draft-stop")).toContainText(reordered);
@@ -87,6 +90,25 @@ test("dragging a stop recalculates and saves the legs and the total", async ({
   expect(saved.stopNames).toEqual(reordered);
   expect(saved.legs[0]).toEqual(route.legs[1]);
   expect(saved.totalSeconds).not.toBe(route.totalSeconds);
+});
+
+test("at the far end of a long route, a stop is dragged away and back", async ({
+  page,
+  server,
+}) => {
+  const diner = await signIn(page, server, TEST_LOGINS.diner.email);
+  const { id, stopNames } = await addRoute(
+    diner,
+    await server.db.rows("select id from venues order by id limit 12"),
+  );
+  await page.goto(`/routes/${id}`);
+  await tap(page, "Edit");
+  const stops = page.getByTestId("draft-stop");
+
+  await dragStop(page, 11, 9);
+  await expect(stops.nth(9)).toContainText(stopNames[11]);
+  await dragStop(page, 9, 11);
+  await expect(stops).toContainText(stopNames);
 });
 
 test("a route is followed to its finish offline, and the visits sync", async ({

@@ -1,32 +1,22 @@
 import { STOPS } from "@morselway/rules/routes/vocabulary";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import Button from "../../../components/atoms/Button/Button";
 import FieldError from "../../../components/atoms/FieldError/FieldError";
 import SectionTitle from "../../../components/atoms/SectionTitle/SectionTitle";
 import Stack from "../../../components/atoms/Stack/Stack";
+import { INNER_LIST } from "../../../device/innerList";
 import { useTheme } from "../../../theme/ThemeProvider";
 import PlaceSheet from "./PlaceSheet";
 import ShortestOrder from "./ShortestOrder";
 import StopCard from "./StopCard";
 import StopSheet from "./StopSheet";
-import useStyles from "./styles";
 
-/** The draggable stops, which scroll with the fields `above` and `below`. A new `scrollKey` goes back to the top. */
-const StopList = ({
-  draft: { stops, mode },
-  error,
-  scrollKey,
-  onChange,
-  above,
-  below,
-}) => {
-  const styles = useStyles();
-  const { gutter, touch } = useTheme();
-  const list = useRef(null);
+// The screen scrolls, not this list: in a browser it mismeasures its rows once it is scrolled.
+const StopList = ({ draft: { stops, mode }, error, onChange }) => {
+  const { size, touch } = useTheme();
   const [isAdding, setAdding] = useState(false);
   const [openedId, setOpenedId] = useState(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [scrollKey]);
 
   const controlsFor = (venueId) => {
     const order = stops.findIndex((stop) => stop.venueId === venueId);
@@ -51,49 +41,38 @@ const StopList = ({
 
   return (
     <>
-      <DraggableFlatList
-        ref={list}
-        data={stops}
-        keyExtractor={({ venueId }) => venueId}
-        renderItem={({ item, drag, isActive }) => (
-          <StopCard
-            {...controlsFor(item.venueId)}
-            isLifted={isActive}
-            onDrag={drag}
-            onOpen={() => setOpenedId(item.venueId)}
-          />
-        )}
-        onDragEnd={({ data, from, to }) => from !== to && onChange(data)}
-        activationDistance={5}
-        // Only the column of handles drags, so that the rest scrolls.
-        dragHitSlop={{ left: 0, width: gutter * 2 + touch }}
-        initialNumToRender={STOPS.max}
-        keyboardShouldPersistTaps="handled"
-        containerStyle={styles.frame}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <Stack style={styles.head}>
-            {above}
-            <SectionTitle>
-              Stops · {stops.length} of {STOPS.max}
-            </SectionTitle>
-            <FieldError>{error}</FieldError>
-          </Stack>
-        }
-        ListFooterComponent={
-          <Stack>
-            <Button
-              variant="outline"
-              icon="add"
-              title="Add stops"
-              onPress={() => setAdding(true)}
+      <SectionTitle>
+        Stops · {stops.length} of {STOPS.max}
+      </SectionTitle>
+      <FieldError>{error}</FieldError>
+      <Stack gap={0}>
+        <DraggableFlatList
+          {...INNER_LIST}
+          data={stops}
+          keyExtractor={({ venueId }) => venueId}
+          renderItem={({ item, drag, isActive }) => (
+            <StopCard
+              {...controlsFor(item.venueId)}
+              isLifted={isActive}
+              onDrag={drag}
+              onOpen={() => setOpenedId(item.venueId)}
             />
-            <ShortestOrder stops={stops} mode={mode} onChange={onChange} />
-            {below}
-          </Stack>
-        }
-      />
+          )}
+          onDragEnd={({ data, from, to }) => from !== to && onChange(data)}
+          activationDistance={5}
+          // Only the column of handles drags, so that the rest scrolls.
+          dragHitSlop={{ left: 0, width: touch + size(8) }}
+          initialNumToRender={STOPS.max}
+          keyboardShouldPersistTaps="handled"
+        />
+        <Button
+          variant="outline"
+          icon="add"
+          title="Add stops"
+          onPress={() => setAdding(true)}
+        />
+      </Stack>
+      <ShortestOrder stops={stops} mode={mode} onChange={onChange} />
       {isAdding && (
         <PlaceSheet
           stops={stops}

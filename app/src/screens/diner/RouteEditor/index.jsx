@@ -1,6 +1,7 @@
 import { fieldErrors } from "@morselway/rules/input";
 import { routeInput } from "@morselway/rules/routes/schemas";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { ScrollView } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/atoms/Button/Button";
 import TextField from "../../../components/atoms/TextField/TextField";
@@ -17,14 +18,17 @@ import { deleteRoute, saveRoute } from "../../../store/routes/routeWrites";
 import DeleteButton from "./DeleteButton";
 import Options from "./Options";
 import StopList from "./StopList";
+import useStyles from "./styles";
 
 const RouteEditor = ({ navigation }) => {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft);
   const saved = useSelector((state) => draft.id && selectRoute(state, draft));
-  const [refusedSaves, setRefusedSaves] = useState(0);
+  const form = useRef(null);
+  const [wasTried, setTried] = useState(false);
   const errors = fieldErrors(routeInput, draft);
-  const shown = (refusedSaves > 0 && errors) || {};
+  const shown = (wasTried && errors) || {};
   const change = (changes) => dispatch(draftChanged(changes));
 
   // Leaves only after a render in which the guard has stood down.
@@ -34,7 +38,8 @@ const RouteEditor = ({ navigation }) => {
   }, [exit, navigation]);
 
   const save = () => {
-    if (errors) return setRefusedSaves(refusedSaves + 1);
+    setTried(true);
+    if (errors) return form.current.scrollTo({ y: 0 });
     const route = {
       ...draft,
       id: draft.id ?? newId(),
@@ -55,37 +60,34 @@ const RouteEditor = ({ navigation }) => {
       title={saved ? "Edit route" : "New route"}
       footer={<Button title="Save route" icon="checkmark" onPress={save} />}
     >
-      <StopList
-        draft={draft}
-        error={shown.stops}
-        scrollKey={refusedSaves}
-        onChange={(stops) => change({ stops })}
-        above={
-          <>
-            <TextField
-              label="Title"
-              placeholder="Saturday by the harbour"
-              value={draft.title}
-              error={shown.title}
-              onChangeText={(title) => change({ title })}
-            />
-            <TextField
-              label="District"
-              placeholder="Taken from your first stop"
-              autoCapitalize="words"
-              value={draft.district}
-              error={shown.district}
-              onChangeText={(district) => change({ district })}
-            />
-          </>
-        }
-        below={
-          <>
-            <Options draft={draft} onChange={change} />
-            {saved && <DeleteButton title={saved.title} onDelete={remove} />}
-          </>
-        }
-      />
+      <ScrollView
+        ref={form}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <TextField
+          label="Title"
+          placeholder="Saturday by the harbour"
+          value={draft.title}
+          error={shown.title}
+          onChangeText={(title) => change({ title })}
+        />
+        <TextField
+          label="District"
+          placeholder="Taken from your first stop"
+          autoCapitalize="words"
+          value={draft.district}
+          error={shown.district}
+          onChangeText={(district) => change({ district })}
+        />
+        <StopList
+          draft={draft}
+          error={shown.stops}
+          onChange={(stops) => change({ stops })}
+        />
+        <Options draft={draft} onChange={change} />
+        {saved && <DeleteButton title={saved.title} onDelete={remove} />}
+      </ScrollView>
       <LeaveGuard when={draft.isChanged && !exit} />
     </Screen>
   );

@@ -1,10 +1,7 @@
 import createStyles from "../../../theme/createStyles";
 
 export default createStyles(({ centred, colours, gutter, size }) => ({
-  list: { flex: 1 },
-  frame: { ...centred(), flex: 1 },
-  content: { padding: gutter },
-  head: { paddingBottom: size(8) },
+  content: { ...centred(), gap: size(12), padding: gutter },
   slot: { paddingBottom: size(8) },
   stop: {
     flexDirection: "row",
