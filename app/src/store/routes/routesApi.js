@@ -1,7 +1,7 @@
 import { addEndpoints } from "../api";
 import readBetweenWrites from "../queue/readBetweenWrites";
 
-// Android gives the app 6 MB of storage in all, and a route takes about 25 KB.
+// A route takes about 25 KB, and all of them are read as the app starts.
 const OWN_ROUTES_ON_DEVICE = 100;
 
 const requestFor = ({ id, slug }) =>
