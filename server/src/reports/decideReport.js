@@ -40,7 +40,7 @@ export const decideReport = (context, editor, reportId, { action, reason }) =>
 
     if (action === "dismiss") return;
     if (routeId && action === "withdraw")
-      return withdrawRoute({ ...context, db: tx }, routeId);
+      return withdrawRoute({ ...context, db: tx }, routeId, editor);
     if (reviewId && action in REVIEW_ACTIONS)
       return REVIEW_ACTIONS[action](tx, editor, reviewId, decision);
     throw new Refusal(

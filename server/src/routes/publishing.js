@@ -26,10 +26,11 @@ export const withdrawCurated = async (context, editor, id) => {
   return readRoute(context, editor, { id });
 };
 
-/** After a report: the author keeps the route, but can no longer share it. */
-export const withdrawRoute = ({ db, now }, id) =>
+/** After a report: the author keeps the route, but can no longer share it. One since curated goes to `editor`. */
+export const withdrawRoute = ({ db, now }, id, editor) =>
   db.run(
-    `update routes set withdrawn = true, visibility = 'private', share_slug = null, updated_at = $2
-     where id = $1 and not curated`,
-    [id, now()],
+    `update routes set withdrawn = true, visibility = 'private', share_slug = null, updated_at = $2,
+       owner_id = coalesce(owner_id, $3)
+     where id = $1`,
+    [id, now(), editor.id],
   );

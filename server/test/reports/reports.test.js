@@ -150,3 +150,29 @@ test("a blocked author's reviews are hidden from the blocker alone, until unbloc
   await reader.delete(`/blocks/${block.id}`);
   assert.equal((await shownTo(reader, venue)).length, 1);
 });
+
+test("a link route's id alone doesn't give away its author", async () => {
+  const route = await addRoute(
+    await server.signIn(),
+    await addVenuesAlong(server, [0, 500]),
+    { visibility: "link" },
+  );
+  const stranger = await server.signIn();
+  assert.equal(
+    (await stranger.post("/blocks", { routeId: route.id })).status,
+    404,
+  );
+  assert.equal((await report({ routeId: route.id })).status, 404);
+});
+
+test("a reported route is withdrawn though its author has since made it curated", async () => {
+  const author = await server.signIn({ role: "editor" });
+  const route = await addRoute(author, await addVenuesAlong(server, [0, 500]), {
+    visibility: "community",
+  });
+  await report({ routeId: route.id });
+  await author.put(`/routes/${route.id}/curated`);
+
+  await decide((await queuedAbout(route))[0], "withdraw");
+  assert.equal((await server.guest.get(`/routes/${route.id}`)).status, 404);
+});

@@ -109,7 +109,11 @@ test("an editor can't take a diner's route by publishing it", async () => {
 
 test("after a report, the author keeps the route and its edits, but can't share it", async () => {
   const route = await addRoute(ana, venues, { visibility: "community" });
-  await withdrawRoute(server.context, route.id);
+  await withdrawRoute(
+    server.context,
+    route.id,
+    (await server.signIn({ role: "editor" })).user,
+  );
   const edited = await editRoute(ana, route, { title: "Back again" });
   assert.deepEqual(
     [edited.title, edited.withdrawn, edited.shareSlug],
