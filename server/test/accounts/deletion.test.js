@@ -4,6 +4,7 @@ import { after, before, test } from "node:test";
 import { fixedModel } from "../../../dev/assistant/fixedModel.js";
 import { addReview, startReviewServer } from "../../../test/support/reviews.js";
 import { addRoute, addVenuesAlong } from "../../../test/support/routes.js";
+import { tablesHolding } from "./tablesHolding.js";
 import { tryEveryFeature } from "./tryEveryFeature.js";
 
 let server;
@@ -20,19 +21,6 @@ const filterInTurn = async (candidates, query) => {
   }
   return found;
 };
-
-/** Searches every row of every table as text, the job queue's included. */
-const tablesHolding = async (traces) =>
-  filterInTurn(
-    await server.db.rows(
-      "select relid::regclass::text as name from pg_stat_user_tables",
-    ),
-    ({ name }) =>
-      server.db.row(
-        `select 1 from ${name} as whole where whole::text ilike any($1)`,
-        [traces.map((trace) => `%${trace}%`)],
-      ),
-  );
 
 const columnsPointingAtUsers = () =>
   server.db.rows(
@@ -77,11 +65,13 @@ test("no table or job holds anything of a deleted account", async () => {
     ...(await idsOfOwn("routes", "owner_id", id)),
   ];
   assert.ok(
-    (await tablesHolding(traces)).some(({ name }) => name === "receipts"),
+    (await tablesHolding(server.db, traces)).some(
+      ({ name }) => name === "receipts",
+    ),
   );
 
   assert.equal((await leaver.delete("/me")).status, 204);
-  assert.deepEqual(await tablesHolding(traces), []);
+  assert.deepEqual(await tablesHolding(server.db, traces), []);
   assert.deepEqual(await server.db.rows("select id from mailed_codes"), []);
   const { status, body } = await leaver.get("/me");
   assert.deepEqual([status, body.code], [401, "account_deleted"]);
