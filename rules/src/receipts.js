@@ -9,6 +9,9 @@ export const RECEIPT_MAX_PIXELS = (MOST_MEGAPIXELS + 0.5) * 1_000_000;
 /** A receipt counts from its own day until this many days later, that day included. */
 export const RECEIPT_VALID_DAYS = 30;
 
+/** A shorter number could be a postcode or a bill's number. */
+export const FEWEST_TAX_DIGITS = 7;
+
 export const RECEIPT_REFUSALS = {
   receipt_too_large: `That photo is over ${MOST_MEGABYTES} MB. Take it again, or choose a smaller one.`,
   receipt_too_many_pixels: `That photo is over ${MOST_MEGAPIXELS} megapixels. Take it again at a lower resolution.`,

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { position, typedText } from "../input.js";
+import { FEWEST_TAX_DIGITS } from "../receipts.js";
 import { WEEKDAYS } from "./clock.js";
 import { MAX_CUISINES } from "./cuisines.js";
 import * as venues from "./schemas.js";
@@ -66,8 +67,8 @@ const venueDetails = z.strictObject({
   taxNumber: optionalText(
     "The tax number",
     30,
-    /(\d\D*){5}/,
-    "A tax number has at least 5 digits.",
+    new RegExp(`(\\d\\D*){${FEWEST_TAX_DIGITS}}`),
+    `A tax number has at least ${FEWEST_TAX_DIGITS} digits.`,
   ),
   receiptNames: z
     .array(typedText("A printed name", { min: 1, max: 120 }))

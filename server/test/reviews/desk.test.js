@@ -175,3 +175,17 @@ test("once a new review may be written, the rejected one takes no photo", async 
   );
   assert.equal(answer.status, 409);
 });
+
+test("a tax number too short ever to match a receipt isn't saved", async () => {
+  const held = await server.review(await server.addVenue(), {
+    bill: ["Smudged"],
+  });
+  const { status, body } = await server.decide(held, {
+    action: "verify",
+    taxNumber: "DE 123456",
+  });
+  assert.deepEqual(
+    [status, body.message],
+    [400, "A tax number has at least 7 digits."],
+  );
+});
