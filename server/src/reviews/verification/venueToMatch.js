@@ -9,6 +9,8 @@ import { holdsWords } from "../../venues/searchText.js";
 
 const BRANCH_REACH_METERS = 25_000;
 const NEIGHBOUR_METERS = 300;
+// A large city has thousands of places with a word like "pizza".
+const MOST_COMPARED = 500;
 
 const findConfusable = (db, venue) =>
   queryWith(db, (bind) => {
@@ -18,7 +20,9 @@ const findConfusable = (db, venue) =>
         select tax_number = ${bind(venue.taxNumber)} or receipt_names && ${bind(venue.receiptNames)} as same_company
       ) as company
       where listed and id <> ${bind(venue.id)} and point <@ cube_enlarge(${here}, ${BRANCH_REACH_METERS}, 3)
-        and (same_company or point <-> ${here} <= ${NEIGHBOUR_METERS} or ${holdsWords(tellingWordOf(venue.name), bind)})`;
+        and (same_company or point <-> ${here} <= ${NEIGHBOUR_METERS} or ${holdsWords(tellingWordOf(venue.name), bind)})
+      order by (same_company or ${holdsWords(venue.name, bind)}) is not true, point <-> ${here}
+      limit ${MOST_COMPARED}`;
   });
 
 /** What a receipt is matched against: the venue, and the others whose receipts could pass for its own. */
