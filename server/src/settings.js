@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { SetupError } from "./errors.js";
 import { mergeFeatures } from "./features.js";
+import { httpAddress } from "./http/httpAddress.js";
 
 // An address may leave its host out, to go by a socket.
 const isReadableAddress = (address) =>
@@ -31,9 +32,7 @@ const serverOnly = {
     .min(0)
     .max(65_535)
     .default(3000),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: "must be an http(s) address" })
-    .transform((address) => new URL(address).origin),
+  PUBLIC_URL: httpAddress.transform((address) => new URL(address).origin),
   JWT_SECRET: z
     .string()
     .min(32, "must be at least 32 characters: try `openssl rand -hex 32`"),
