@@ -75,6 +75,28 @@ test("the link outlives a mail scanner and a closed app, and works once", async 
   await checkScreen(scanner, "sign-in-link-page");
 });
 
+test("the first tab follows a sign-in and a sign-out made in a second", async ({
+  page,
+  context,
+  server,
+}) => {
+  await heartAsGuest(page, server);
+  const { url } = await askForMail(page, server, TEST_LOGINS.diner.email);
+  const second = await context.newPage();
+  await second.goto(url);
+  await second.getByRole("link", { name: "Continue in this browser" }).click();
+  await button(second, "Yes, sign me in").click();
+  await expect(button(page, "Remove Casa Verde from favourites")).toBeVisible();
+  await expect
+    .poll(() => favouritesOf(server, TEST_LOGINS.diner.email))
+    .toHaveLength(1);
+
+  await second.goto("/settings");
+  await button(second, "Sign out").click();
+  await button(second, "Yes, sign out").click();
+  await expect(button(page, "Add Casa Verde to favourites")).toBeVisible();
+});
+
 const withProviders = test.extend({
   serverOptions: async ({ serverOptions }, provide) => {
     const identity = await startIdentityServer();

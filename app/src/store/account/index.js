@@ -3,6 +3,7 @@ import queue from "../queue/writes";
 import appearance from "./appearance";
 import favourites, { favouritesEndpoint } from "./favourites";
 import followAccount from "./followAccount";
+import followOtherTabs from "./followOtherTabs";
 import preferences, { preferencesEndpoint } from "./preferences";
 import prompt, { watchPrompt } from "./prompt";
 import { account, session } from "./session";
@@ -16,6 +17,7 @@ export default {
     watchPrompt(app);
     await restoreSession(app);
     watchSignOuts(app);
+    followOtherTabs(app);
     startQueue(app);
     followAccount(app, favouritesEndpoint);
     followAccount(app, preferencesEndpoint);

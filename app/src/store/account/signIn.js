@@ -30,16 +30,21 @@ const keepInVault = ({ user, token }) =>
       ),
     );
 
-/** Takes the answer of `POST /auth/token`. */
-export const beginSession = (granted) => async (dispatch, getState) => {
-  await keepInVault(granted);
+export const enterAccount = (granted) => (dispatch, getState) => {
   const lastUser = selectLastUser(getState());
   if (lastUser && lastUser.id !== granted.user.id) dispatch(clearAccount());
+
   dispatch(signedIn(granted));
-  // A new account takes over what the guest chose.
-  if (!granted.preferences) dispatch(changePreferences({}));
   // Whatever was read as a guest is read again, as after a reconnection.
   dispatch(connectionChanged(true));
+};
+
+/** Takes the answer of `POST /auth/token`. */
+export const beginSession = (granted) => async (dispatch) => {
+  await keepInVault(granted);
+  dispatch(enterAccount(granted));
+  // A new account takes over what the guest chose.
+  if (!granted.preferences) dispatch(changePreferences({}));
 };
 
 export const restoreSession = async (app) => {
