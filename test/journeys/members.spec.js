@@ -25,7 +25,7 @@ test("an editor adds a member and its staff, and a diner's alert leads to it", a
 
   const press = (name) => page.getByRole("button", { name }).click();
   await signIn(page, server, TEST_LOGINS.editor.email);
-  await page.goto("/desk/members");
+  await page.goto("/editor/members");
   await expect(page.getByText("15% off lunch, once a day")).toBeVisible();
   await checkScreen(page, "members");
 

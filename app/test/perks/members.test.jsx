@@ -10,7 +10,7 @@ const openMembers = async () => {
   api.data.venues = [makeVenue({ name: "Bao House" })];
   api.data.businesses = [makeBusiness(makeVenue())];
   await signIn(api, { role: "editor" });
-  return renderApp({ api, path: "/desk/members" });
+  return renderApp({ api, path: "/editor/members" });
 };
 
 test("an editor adds a member, then adds and removes its staff", async () => {
@@ -26,6 +26,8 @@ test("an editor adds a member, then adds and removes its staff", async () => {
   await tap("Add as a member");
 
   await type("Add by e-mail address", " Pat@Example.com");
+  await tap("Back");
+  await tap("Keep editing");
   await tap("Add to staff");
   await tap("Remove pat@example.com");
   await tap("Remove");

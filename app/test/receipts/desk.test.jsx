@@ -109,6 +109,24 @@ test("skipping passes over one's own review, and carries on into the next page",
   expect(await screen.findByText("Forno 22")).toBeVisible();
 });
 
+test("Skip and Back ask before they drop what was typed", async () => {
+  await open([held(1), held(2)]);
+  switchOn("Save the printed name");
+  await type("Printed name", "Quayside Ovens Ltd");
+  await tap("Skip for now");
+  await tap("Keep editing");
+  expect(screen.getByDisplayValue("Quayside Ovens Ltd")).toBeVisible();
+  await tap("Skip for now");
+  await tap("Discard");
+  expect(await screen.findByText("Forno 2")).toBeVisible();
+
+  await tap("Reject");
+  await type("Reason", "This is a parking ticket.");
+  await tap("Close");
+  await tap("Back");
+  expect(screen.getByText("Discard your changes?")).toBeVisible();
+});
+
 test("editors can't decide their own review", async () => {
   await open([held(1, { mine: true })]);
   expect(await screen.findByText(/another editor must decide/)).toBeVisible();

@@ -39,17 +39,22 @@ export default [
     path: "scanner/today",
     gate: staff,
   },
-  { name: "Members", component: Members, path: "desk/members", gate: editors },
+  {
+    name: "Members",
+    component: Members,
+    path: "editor/members",
+    gate: editors,
+  },
   {
     name: "AddMember",
     component: AddMember,
-    path: "desk/members/new",
+    path: "editor/members/new",
     gate: editors,
   },
   {
     name: "Member",
     component: Member,
-    path: "desk/members/:id",
+    path: "editor/members/:id",
     gate: editors,
   },
 ];

@@ -17,8 +17,16 @@ import Notice from "../Notice/Notice";
 
 const BLANK = { perkText: "", perkLimitPerDay: 1 };
 
-/** A perk and its daily limit, starting from `saved`. What `onSubmit` rejects with is shown. */
-const PerkForm = ({ saved = BLANK, submitTitle, onSubmit }) => {
+/**
+ * A perk and its daily limit, starting from `saved`. What `onSubmit` rejects with is shown.
+ * Leaving asks first if the perk is unsaved, or the screen `hasOtherChanges`.
+ */
+const PerkForm = ({
+  saved = BLANK,
+  hasOtherChanges = false,
+  submitTitle,
+  onSubmit,
+}) => {
   const [edits, setEdits] = useState({});
   const [problem, setProblem] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -78,7 +86,7 @@ const PerkForm = ({ saved = BLANK, submitTitle, onSubmit }) => {
       </ListRow>
       {problem?.message && <Notice tone="danger" text={problem.message} />}
       <Button title={submitTitle} busy={busy} onPress={submit} />
-      <LeaveGuard when={isChanged && !busy} />
+      <LeaveGuard when={hasOtherChanges || (isChanged && !busy)} />
     </Card>
   );
 };

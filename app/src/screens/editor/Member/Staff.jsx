@@ -11,7 +11,7 @@ import {
 } from "../../../store/perks/membersApi";
 import { showError } from "../../../utils/toast";
 
-const Staff = ({ business: { id, staff, venue } }) => {
+const Staff = ({ business: { id, staff, venue }, onType }) => {
   const [addStaff] = useAddStaffMutation();
   const [removeStaff, removal] = useRemoveStaffMutation();
   const [leaver, setLeaver] = useState(null);
@@ -20,6 +20,7 @@ const Staff = ({ business: { id, staff, venue } }) => {
   const add = async (email) => {
     await addStaff({ id, email }).unwrap();
     setAddedCount(addedCount + 1);
+    onType("");
   };
   const remove = async () => {
     const { error } = await removeStaff({ id, userId: leaver.id });
@@ -56,6 +57,7 @@ const Staff = ({ business: { id, staff, venue } }) => {
         hint="They find the scanner on their Card tab after signing in with it."
         autoComplete="off"
         submitTitle="Add to staff"
+        onChangeText={onType}
         onSubmit={add}
       />
       {leaver && (

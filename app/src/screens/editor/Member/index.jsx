@@ -1,3 +1,4 @@
+import { useState } from "react";
 import SectionTitle from "../../../components/atoms/SectionTitle/SectionTitle";
 import PerkForm from "../../../components/molecules/PerkForm/PerkForm";
 import QueryState from "../../../components/molecules/QueryState/QueryState";
@@ -14,6 +15,7 @@ const Member = ({ route }) => {
   const { id } = route.params;
   const query = useMemberQuery(id, { refetchOnMountOrArgChange: true });
   const [changeMember] = useChangeMemberMutation();
+  const [typedAddress, setTypedAddress] = useState("");
   const business = query.currentData;
 
   const savePerk = async (perk) => {
@@ -29,11 +31,12 @@ const Member = ({ route }) => {
           <SectionTitle>Perk</SectionTitle>
           <PerkForm
             saved={business}
+            hasOtherChanges={typedAddress !== ""}
             submitTitle="Save the perk"
             onSubmit={savePerk}
           />
           <SectionTitle>Staff</SectionTitle>
-          <Staff business={business} />
+          <Staff business={business} onType={setTypedAddress} />
         </>
       ) : (
         <QueryState query={query} />

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import Button from "../../../components/atoms/Button/Button";
 import Row from "../../../components/atoms/Row/Row";
+import LeaveGuard from "../../../components/molecules/LeaveGuard/LeaveGuard";
 import Notice from "../../../components/molecules/Notice/Notice";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { showError } from "../../../utils/toast";
@@ -9,7 +10,7 @@ import useBottomInset from "../../../utils/useBottomInset";
 import Claim from "./Claim";
 import Photo from "./Photo";
 import Reading from "./Reading";
-import { suggestReason } from "./reasons";
+import { isOwnWording, suggestReason } from "./reasons";
 import RejectSheet from "./RejectSheet";
 import SaveToVenue from "./SaveToVenue";
 import useStyles from "./styles";
@@ -23,6 +24,7 @@ const Workbench = ({ receipt, ready, busy, onDecide }) => {
   const details = useVenueDetails(receipt);
   const [isRejecting, setIsRejecting] = useState(false);
   const [reason, setReason] = useState(() => suggestReason(receipt.holds));
+  const [isDeciding, setIsDeciding] = useState(false);
 
   const { mine } = receipt.review;
   const isWide = columns > 1;
@@ -33,9 +35,16 @@ const Workbench = ({ receipt, ready, busy, onDecide }) => {
     />
   );
 
+  const decide = async (decision) => {
+    setIsDeciding(true);
+    const failure = await onDecide(decision);
+    if (failure) setIsDeciding(false);
+    return failure;
+  };
+
   const verify = async () => {
     const { decision, problem } = details.check();
-    const failure = problem ?? (await onDecide(decision));
+    const failure = problem ?? (await decide(decision));
     if (failure) showError(failure);
   };
 
@@ -86,10 +95,13 @@ const Workbench = ({ receipt, ready, busy, onDecide }) => {
           reason={reason}
           busy={busy}
           onChange={setReason}
-          onDecide={onDecide}
+          onDecide={decide}
           onClose={() => setIsRejecting(false)}
         />
       )}
+      <LeaveGuard
+        when={(details.isEdited || isOwnWording(reason)) && !isDeciding}
+      />
     </View>
   );
 };

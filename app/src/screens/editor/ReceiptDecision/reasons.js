@@ -47,3 +47,6 @@ export const REASON_CHIPS = REASONS.map(({ title, text }) => ({
 export const suggestReason = (holds) =>
   REASONS.find((reason) => holds.some(({ id }) => reason.holds.includes(id)))
     ?.text ?? "";
+
+export const isOwnWording = (reason) =>
+  reason !== "" && REASONS.every(({ text }) => text !== reason);

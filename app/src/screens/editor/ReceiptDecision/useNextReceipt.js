@@ -31,7 +31,9 @@ const useNextReceipt = (id) => {
       : navigation.popTo("ReceiptQueue");
   return {
     asQueued: receipts[place],
-    skip: next && moveOn,
+    // Replacing the screen lets it ask about anything typed.
+    skip:
+      next && (() => navigation.replace("ReceiptDecision", { id: next.id })),
     finish: () => {
       if (navigation.isFocused()) moveOn();
       dispatch(leaveQueue(id));

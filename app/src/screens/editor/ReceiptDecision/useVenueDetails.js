@@ -4,10 +4,11 @@ import { useState } from "react";
 
 /** The printed name and tax number, each saved with a "verify" only if the editor switches it on. */
 const useVenueDetails = ({ printedName, printedTaxNumber }) => {
-  const [details, setDetails] = useState({
+  const asRead = {
     receiptName: { text: printedName ?? "", isOn: false },
     taxNumber: { text: printedTaxNumber ?? "", isOn: false },
-  });
+  };
+  const [details, setDetails] = useState(asRead);
   const [wasChecked, setWasChecked] = useState(false);
 
   const decision = { action: "verify" };
@@ -27,6 +28,9 @@ const useVenueDetails = ({ printedName, printedTaxNumber }) => {
       receiptName: field("receiptName"),
       taxNumber: field("taxNumber"),
     },
+    isEdited: Object.keys(asRead).some(
+      (name) => details[name].text !== asRead[name].text,
+    ),
     check: () => {
       setWasChecked(true);
       return { decision, problem: Object.values(errors)[0] };
