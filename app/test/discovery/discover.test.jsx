@@ -1,3 +1,4 @@
+import { filterQuery } from "@morselway/rules/venues/schemas";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeApi, refusal } from "../support/fakeApi";
 import { renderApp, tap, type, wait } from "../support/renderApp";
@@ -69,7 +70,21 @@ test("the filter sheet counts as it is set, and applies on request", async () =>
 
   await tap("Show 1 place");
   expect(lastSearch(api)).toMatchObject(chosen);
-  expect(screen.getByText("Diet and setting · 2")).toBeVisible();
+  for (const name of ["Thai", "€€", "Vegan +1", "Cosy"])
+    expect(screen.getByRole("button", { name })).toBeVisible();
+});
+
+test("a chip opens its own filter, and a budget that finds nothing says why", async () => {
+  const api = createFakeApi();
+  api.on("GET /venues/count", { query: filterQuery }, ({ query }) => ({
+    count: query.budget.length > 0 ? 0 : 4,
+  }));
+  await renderApp({ api });
+  await tap("Budget");
+  expect(screen.queryByRole("checkbox", { name: "Cosy" })).toBeNull();
+  await tap("Price level 2 of 4", "checkbox");
+  await tap("No places match");
+  expect(await screen.findByText(/whose prices we don't know/)).toBeVisible();
 });
 
 test("sorting, Open now and the search box reach the server", async () => {

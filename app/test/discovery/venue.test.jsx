@@ -165,3 +165,15 @@ describe("the map", () => {
     expect(screen.getByText("Casa Verde")).toBeVisible();
   });
 });
+
+test("a viewed place is found from Profile without a connection or a position", async () => {
+  const api = await renderApp({ api: apiWith({}) });
+  await tap(/^Casa Verde/);
+  screen.unmount();
+
+  api.isReachable = false;
+  await renderApp({ api, location: locationAt(null), path: "/profile" });
+  await tap(/Recently viewed/);
+  await tap(/^Casa Verde/);
+  expect(screen.getByRole("button", { name: "Directions" })).toBeVisible();
+});

@@ -6,5 +6,6 @@ export default createStyles(({ size, touch }) => ({
     alignItems: "center",
     gap: size(11),
     minHeight: touch,
+    paddingVertical: size(2),
   },
 }));

@@ -12,7 +12,7 @@ const OfflineBanner = () => {
     <Row role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" tone="perk" size={16} />
       <Text variant="caption" tone="perk" bold>
-        You’re offline. What you saved is still here.
+        You&apos;re offline. What you saved is still here.
       </Text>
     </Row>
   );

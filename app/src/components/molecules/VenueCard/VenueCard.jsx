@@ -1,9 +1,6 @@
-import { describeOpenState } from "@morselway/rules/venues/hoursText";
 import { memo } from "react";
 import { View } from "react-native";
-import useNow from "../../../utils/useNow";
 import useOpenVenue from "../../../utils/useOpenVenue";
-import useVenueFacts from "../../../utils/useVenueFacts";
 import Card from "../../atoms/Card/Card";
 import Pill from "../../atoms/Pill/Pill";
 import Row from "../../atoms/Row/Row";
@@ -12,37 +9,14 @@ import Text from "../../atoms/Text/Text";
 import FavouriteButton from "../FavouriteButton/FavouriteButton";
 import VenuePicture from "../VenuePicture/VenuePicture";
 import VenuePills from "../VenuePills/VenuePills";
+import Facts from "./Facts";
 import Ratings from "./Ratings";
 import useStyles from "./styles";
-
-const unbroken = (words) => words.replace(/ /g, "\u00a0");
-
-const OpenState = ({ venue }) => {
-  const { state, label, detail } = describeOpenState(venue, useNow());
-  if (state === "open") {
-    return (
-      <Text variant="small" tone="verified" bold>
-        Open
-      </Text>
-    );
-  }
-  const isShutDown = venue.status !== "open";
-  return (
-    <Text
-      variant="small"
-      tone={isShutDown ? "danger" : "muted"}
-      bold={isShutDown}
-    >
-      {unbroken(detail?.replace("opens", "Opens") ?? label)}
-    </Text>
-  );
-};
 
 /** A `venue` in a list. A tap opens it; a `note` says why it is there, and a `badge` joins its pills. */
 const VenueCard = ({ venue, note, badge }) => {
   const styles = useStyles();
   const openVenue = useOpenVenue();
-  const facts = useVenueFacts(venue);
   return (
     <View style={styles.fill}>
       <Card
@@ -62,9 +36,7 @@ const VenueCard = ({ venue, note, badge }) => {
               >
                 {venue.name}
               </Text>
-              <Text variant="small" tone="muted">
-                {facts} · <OpenState venue={venue} />
-              </Text>
+              <Facts venue={venue} />
             </View>
             <VenuePills venue={venue} most={venue.perk ? 1 : 2}>
               {venue.perk && (

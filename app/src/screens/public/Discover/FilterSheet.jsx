@@ -21,19 +21,21 @@ import {
   optionsFrom,
   TAG_OPTIONS,
 } from "../../../utils/chipOptions";
-import useArea from "../../../utils/useArea";
+import { useCountry } from "../../../utils/useArea";
 import { useVenueCountQuery } from "./api";
 import CuisineChips from "./CuisineChips";
+import { FILTER_GROUPS } from "./filterGroups";
 
 const describeCount = (count) => {
   if (count === undefined) return "Show places";
   return count === 0 ? "No places match" : `Show ${countOf(count, "place")}`;
 };
 
-const FilterSheet = ({ onClose }) => {
+/** Every filter, or `only` one group of them. */
+const FilterSheet = ({ only, onClose }) => {
   const dispatch = useDispatch();
   const centre = useSelector(selectCentre);
-  const country = useArea()?.country;
+  const country = useCountry();
   const [draft, setDraft] = useState(useSelector(selectFilters));
   const { currentData } = useVenueCountQuery({ ...centre, ...draft });
 
@@ -41,6 +43,7 @@ const FilterSheet = ({ onClose }) => {
     value: draft[name],
     onChange: (value) => setDraft({ ...draft, [name]: value }),
   });
+  const cleared = only ? { [only]: [] } : NO_FILTERS;
   const apply = () => {
     dispatch(filtersChanged(draft));
     onClose();
@@ -51,7 +54,7 @@ const FilterSheet = ({ onClose }) => {
       <Button
         title="Reset"
         variant="plain"
-        onPress={() => setDraft({ ...draft, ...NO_FILTERS })}
+        onPress={() => setDraft({ ...draft, ...cleared })}
       />
       <Stack grow>
         <Button
@@ -62,24 +65,21 @@ const FilterSheet = ({ onClose }) => {
       </Stack>
     </Row>
   );
-  return (
-    <Sheet title="Filters" onClose={onClose} footer={footer}>
-      <RadiusSlider {...field("radiusKm")} />
-      <ChipGroup
-        title="Budget"
-        options={budgetOptions(country)}
-        {...field("budget")}
-      />
+  const chips = (group) => ({
+    title: FILTER_GROUPS[group].title,
+    ...field(group),
+  });
+  const groups = {
+    budget: <ChipGroup options={budgetOptions(country)} {...chips("budget")} />,
+    cuisine: (
       <CuisineChips
         area={{ ...centre, radiusKm: draft.radiusKm }}
-        {...field("cuisine")}
+        {...chips("cuisine")}
       />
+    ),
+    tags: (
       <Stack gap={4}>
-        <ChipGroup
-          title="Diet and setting"
-          options={TAG_OPTIONS}
-          {...field("tags")}
-        />
+        <ChipGroup options={TAG_OPTIONS} {...chips("tags")} />
         <ListRow
           title="Match all"
           detail="Only places with every one you chose"
@@ -87,11 +87,27 @@ const FilterSheet = ({ onClose }) => {
           <Toggle label="Match all" {...field("matchAll")} />
         </ListRow>
       </Stack>
-      <ChipGroup
-        title="Atmosphere"
-        options={optionsFrom(ATMOSPHERES)}
-        {...field("atmosphere")}
-      />
+    ),
+    atmosphere: (
+      <ChipGroup options={optionsFrom(ATMOSPHERES)} {...chips("atmosphere")} />
+    ),
+  };
+
+  return (
+    <Sheet
+      title={only ? "Filter" : "Filters"}
+      onClose={onClose}
+      footer={footer}
+    >
+      {groups[only] ?? (
+        <>
+          <RadiusSlider {...field("radiusKm")} />
+          {groups.budget}
+          {groups.cuisine}
+          {groups.tags}
+          {groups.atmosphere}
+        </>
+      )}
     </Sheet>
   );
 };

@@ -11,6 +11,7 @@ import {
 } from "../../../store/discovery/filters";
 import { useDistrictsQuery } from "../../../store/discovery/venuesApi";
 import { useVenueCountQuery } from "./api";
+import { FILTER_GROUPS } from "./filterGroups";
 
 const WIDER_KM = [RADIUS_KM.default, 5, RADIUS_KM.max];
 
@@ -31,42 +32,60 @@ const CoveredCities = ({ lat, lng }) => {
   );
 };
 
+const explainNoMatch = ({ budget, atmosphere, tags }) => {
+  if (budget.length > 0)
+    return "A budget leaves out every place whose prices we don't know.";
+  if (atmosphere.length + tags.length > 0)
+    return "We may not know this of places here yet: diners add it in their reviews.";
+  return "Try other words, or fewer filters.";
+};
+
 const NothingFound = () => {
   const dispatch = useDispatch();
-  const { lat, lng, radiusKm, q, openNow, cuisine, budget, atmosphere, tags } =
-    useSelector(selectSearch);
+  const search = useSelector(selectSearch);
+  const { lat, lng, radiusKm } = search;
+  const isNarrowed =
+    search.openNow ||
+    ["q", ...Object.keys(FILTER_GROUPS)].some(
+      (name) => search[name].length > 0,
+    );
   const everything = useVenueCountQuery({ lat, lng, radiusKm: RADIUS_KM.max });
-  if (!everything.currentData) return <QueryState query={everything} />;
+  const matches = useVenueCountQuery(
+    { ...search, radiusKm: RADIUS_KM.max },
+    { skip: !isNarrowed },
+  );
+
+  if (!everything.currentData || matches.isLoading)
+    return <QueryState query={everything} />;
   if (everything.currentData.count === 0)
     return <CoveredCities lat={lat} lng={lng} />;
 
-  const isNarrowed =
-    openNow ||
-    [q, cuisine, budget, atmosphere, tags].some(({ length }) => length > 0);
   const wider = WIDER_KM.find((km) => km > radiusKm);
+  const isFurtherOut = wider && matches.currentData?.count !== 0;
+  const widen = wider && {
+    title: `Widen to ${wider} km`,
+    onPress: () => dispatch(filtersChanged({ radiusKm: wider })),
+  };
+  const clear = isNarrowed && {
+    title: "Clear search and filters",
+    onPress: () => dispatch(filtersChanged({ ...NO_FILTERS, q: "" })),
+  };
+  const [best, other] = (isFurtherOut ? [widen, clear] : [clear, widen]).filter(
+    Boolean,
+  );
+
   return (
     <EmptyState
       icon="telescope-outline"
       title={`${isNarrowed ? "No matches" : "Nothing"} within ${radiusKm} km`}
       text={
-        wider
-          ? "There may be more a little further out."
-          : "Try other words, or fewer filters."
+        isFurtherOut
+          ? "There are places a little further out."
+          : explainNoMatch(search)
       }
-      action={
-        wider && {
-          title: `Widen to ${wider} km`,
-          onPress: () => dispatch(filtersChanged({ radiusKm: wider })),
-        }
-      }
+      action={best}
     >
-      {isNarrowed && (
-        <Button
-          title="Clear search and filters"
-          variant="outline"
-          onPress={() => dispatch(filtersChanged({ ...NO_FILTERS, q: "" }))}
-        />
-      )}
+      {other && <Button variant="outline" {...other} />}
     </EmptyState>
   );
 };

@@ -6,26 +6,24 @@ import {
   filtersChanged,
   selectFilters,
 } from "../../../store/discovery/filters";
+import { useCountry } from "../../../utils/useArea";
+import { describeChoice, FILTER_GROUPS } from "./filterGroups";
+import FilterSheet from "./FilterSheet";
 import SortSheet, { SORT_CHOICES } from "./SortSheet";
 import useStyles from "./styles";
 
-const GROUPS = {
-  cuisine: "Cuisine",
-  budget: "Budget",
-  tags: "Diet and setting",
-  atmosphere: "Atmosphere",
-};
-
-const QuickFilters = ({ onOpenFilters }) => {
+const QuickFilters = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const filters = useSelector(selectFilters);
+  const country = useCountry();
+  const [openGroup, setOpenGroup] = useState(null);
   const [isSorting, setSorting] = useState(false);
 
   // Groups in use come first, so that none narrows the list from beyond the screen's edge.
-  const groups = Object.entries(GROUPS)
-    .map(([group, title]) => ({ title, chosen: filters[group].length }))
-    .sort((a, b) => Math.sign(b.chosen) - Math.sign(a.chosen));
+  const groups = Object.keys(FILTER_GROUPS).sort(
+    (a, b) => Math.sign(filters[b].length) - Math.sign(filters[a].length),
+  );
 
   return (
     <>
@@ -51,17 +49,20 @@ const QuickFilters = ({ onOpenFilters }) => {
             dispatch(filtersChanged({ openNow: !filters.openNow }))
           }
         />
-        {groups.map(({ title, chosen }) => (
+        {groups.map((group) => (
           <Chip
-            key={title}
-            title={chosen ? `${title} · ${chosen}` : title}
-            selected={chosen > 0}
-            onPress={onOpenFilters}
+            key={group}
+            title={describeChoice(group, filters[group], country)}
+            selected={filters[group].length > 0}
+            onPress={() => setOpenGroup(group)}
           />
         ))}
       </ScrollView>
       {isSorting && (
         <SortSheet sort={filters.sort} onClose={() => setSorting(false)} />
+      )}
+      {openGroup && (
+        <FilterSheet only={openGroup} onClose={() => setOpenGroup(null)} />
       )}
     </>
   );

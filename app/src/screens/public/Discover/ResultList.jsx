@@ -16,9 +16,13 @@ import { selectViewedVenues } from "../../../store/discovery/viewed";
 const ROOM_FOR_TOGGLE = 64;
 const DISTRICTS_OFFERED = 3;
 
-const sectionFor = (preferred, venue) => {
-  const matched = preferred.filter((tag) => venue.tags.includes(tag)).length;
-  if (preferred.length === 0) return null;
+const countMatches = (preferred, { tags }) =>
+  preferred.filter((tag) => tags.includes(tag)).length;
+
+// Matches come first, so if the `first` venue has none there is nothing to head.
+const sectionFor = (preferred, venue, first) => {
+  if (countMatches(preferred, first) === 0) return null;
+  const matched = countMatches(preferred, venue);
   if (matched === 0) return "More nearby";
   return matched === preferred.length
     ? "Matches your preferences"
@@ -29,6 +33,7 @@ const ResultList = ({ notice, empty }) => {
   const dispatch = useDispatch();
   const search = useSelector(selectSearch);
   const query = useNearbyInfiniteQuery(search);
+  const venues = loadedRows(query, "venues");
   const hasFailed = query.isError && !query.currentData;
   const fallback = useSelector((state) =>
     hasFailed ? selectViewedVenues(state) : null,
@@ -68,10 +73,12 @@ const ResultList = ({ notice, empty }) => {
       key={JSON.stringify(search)}
       testID="results"
       query={query}
-      items={fallback ?? loadedRows(query, "venues")}
+      items={fallback ?? venues}
       renderItem={(venue) => <VenueCard venue={venue} />}
       sectionOf={(venue) =>
-        fallback ? "Recently viewed" : sectionFor(search.prefer, venue)
+        fallback
+          ? "Recently viewed"
+          : sectionFor(search.prefer, venue, venues[0])
       }
       header={above.length > 0 ? above : null}
       empty={districts.length > 0 ? null : empty}

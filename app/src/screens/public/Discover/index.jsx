@@ -45,10 +45,12 @@ const Discover = () => {
 
   const empty = isFilling ? <QueryState query={{}} /> : <NothingFound />;
   const showsMap = wantsMap && hasMap;
-  const openFilters = () => setFiltering(true);
   return (
-    <Screen fixed header={<DiscoverHeader onOpenFilters={openFilters} />}>
-      <QuickFilters onOpenFilters={openFilters} />
+    <Screen
+      fixed
+      header={<DiscoverHeader onOpenFilters={() => setFiltering(true)} />}
+    >
+      <QuickFilters />
       {showsMap ? (
         <ResultMap empty={empty} />
       ) : (

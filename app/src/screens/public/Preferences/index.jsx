@@ -11,7 +11,7 @@ import {
   selectPreferences,
 } from "../../../store/account/preferences";
 import { budgetOptions, TAG_OPTIONS } from "../../../utils/chipOptions";
-import useArea from "../../../utils/useArea";
+import { useCountry } from "../../../utils/useArea";
 import LikedCuisines from "./LikedCuisines";
 
 const ANY_BUDGET = { value: null, title: "Any" };
@@ -21,7 +21,7 @@ const Note = (props) => <Text variant="caption" tone="muted" {...props} />;
 const Preferences = () => {
   const dispatch = useDispatch();
   const preferences = useSelector(selectPreferences);
-  const country = useArea()?.country;
+  const country = useCountry();
   const field = (name) => ({
     value: preferences[name],
     onChange: (value) => dispatch(changePreferences({ [name]: value })),

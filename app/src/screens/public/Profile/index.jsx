@@ -1,4 +1,5 @@
 import { PREFERENCE_TAGS } from "@morselway/rules/venues/vocabulary";
+import { countOf } from "@morselway/rules/venueWording";
 import { useIsFocused } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import Card from "../../../components/atoms/Card/Card";
@@ -13,10 +14,8 @@ import GuestCard from "./GuestCard";
 import UserCard from "./UserCard";
 import WorkRows from "./WorkRows";
 
-const describeFavourites = ({ length }) => {
-  if (length === 0) return "Places you want to keep";
-  return length === 1 ? "1 place" : `${length} places`;
-};
+const describeFavourites = ({ length }) =>
+  length === 0 ? "Places you want to keep" : countOf(length, "place");
 
 const describePreferences = ({ tags }) =>
   tags.map((tag) => PREFERENCE_TAGS[tag]).join(", ") ||
@@ -49,6 +48,12 @@ const Profile = ({ navigation }) => {
           title="Favourites"
           detail={describeFavourites(favourites)}
           onPress={open("Favourites")}
+        />
+        <ListRow
+          icon="time-outline"
+          title="Recently viewed"
+          detail="Kept for reading offline"
+          onPress={open("RecentlyViewed")}
         />
         <ListRow
           icon="receipt-outline"

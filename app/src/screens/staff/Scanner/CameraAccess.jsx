@@ -16,11 +16,11 @@ const CameraAccess = ({ camera: { status, canAsk, ask, restart } }) => {
         <>
           <ScanPicture />
           <Text variant="display" role="heading" aria-level={2} centred>
-            Scan a member’s card
+            Scan a member&apos;s card
           </Text>
           <Text tone="muted" centred>
-            Point the camera at the code on a guest’s phone to see their name
-            and perk. No picture is kept.
+            Point the camera at the code on a guest&apos;s phone to see their
+            name and perk. No picture is kept.
           </Text>
           <Button
             title="Turn on the camera"

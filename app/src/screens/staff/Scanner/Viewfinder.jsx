@@ -45,7 +45,7 @@ const Viewfinder = ({ camera, isIdle, onCode }) => {
             />
           </Svg>
           <Text tone="white" bold centred style={styles.hint}>
-            {isOn ? "Point at a member’s card" : "Starting the camera"}
+            {isOn ? "Point at a member's card" : "Starting the camera"}
           </Text>
         </View>
       )}
