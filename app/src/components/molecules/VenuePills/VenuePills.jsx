@@ -1,11 +1,13 @@
-import { ATMOSPHERES, describeTag } from "@morselway/rules/venues/vocabulary";
+import {
+  ATMOSPHERES,
+  describeTag,
+  DIETS,
+} from "@morselway/rules/venues/vocabulary";
 import { useSelector } from "react-redux";
 import { selectPreferences } from "../../../store/account/preferences";
 import { TAG_ICONS } from "../../../utils/chipOptions";
 import Pill from "../../atoms/Pill/Pill";
 import Row from "../../atoms/Row/Row";
-
-const DIETS = ["vegan", "vegetarian"];
 
 // Vegan already says vegetarian, unless the whole menu is only that.
 const goesWithoutSaying = ({ tags, onlyDiet }, tag) =>
