@@ -12,6 +12,8 @@ create index on member_businesses (joined_at);
 
 create index venues_with_perks on venues using gist (point) where perk is not null and status <> 'closed_for_good';
 
+create index member_words on venues (id) include (search_text) where perk is not null;
+
 alter table users
   add foreign key (staff_business_id) references member_businesses,
   add column alerts_since timestamptz;
@@ -35,5 +37,7 @@ create table redemptions (
 create index on redemptions (user_id, at, id);
 
 create index on redemptions (business_id, venue_day, user_id);
+
+create index on redemptions (business_id, venue_day, at, id);
 
 create index on redemptions (staff_id);

@@ -112,11 +112,9 @@ export const startPlacesApi = async (places = []) => {
   const site = Fastify({ forceCloseConnections: true });
 
   site.setErrorHandler(({ statusCode: code = 500, message }, request, reply) =>
-    reply
-      .code(code)
-      .send({
-        error: { code, message, status: STATUS_NAMES[code] ?? "INTERNAL" },
-      }),
+    reply.code(code).send({
+      error: { code, message, status: STATUS_NAMES[code] ?? "INTERNAL" },
+    }),
   );
   site.addHook("preHandler", async ({ url, headers }, reply) => {
     api.calls.push({ url, key: headers["x-goog-api-key"] });

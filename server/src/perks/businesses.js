@@ -1,6 +1,5 @@
 import * as z from "zod";
 import { readCursor, toPage } from "../database/cursor.js";
-import { queryWith } from "../database/queryWith.js";
 import { Refusal } from "../errors.js";
 import { readVenue, readVenues } from "../venues/read.js";
 import { holdsWords } from "../venues/searchText.js";
@@ -41,14 +40,19 @@ export const readBusiness = async (context, id) => {
 
 /** The newest first, paused ones included. */
 export const listBusinesses = async (context, { q, limit, cursor }) => {
-  const before = readCursor(cursor, z.int());
+  const values = [readCursor(cursor, z.int()), limit + 1];
+  const bind = (value) => `$${values.push(value)}`;
+  const holdsQuery = q && holdsWords(q, bind);
   // As a join, a rare word would be sought among all venues, not only the members.
-  const found = await queryWith(
-    context.db,
-    (bind) => `select ${WITH_STAFF} from member_businesses business
-      where coalesce(join_number < ${bind(before)}, true)
-        and (select ${holdsWords(q, bind)} from venues where id = business.venue_id)
-      order by join_number desc limit ${bind(limit + 1)}`,
+  const isSought = `case when active
+    then venue_id in (select id from venues where perk is not null and ${holdsQuery})
+    else (select ${holdsQuery} from venues where id = business.venue_id) end`;
+  const found = await context.db.rows(
+    `select ${WITH_STAFF} from member_businesses business
+     where ($1::bigint is null or join_number < $1)
+       and ${q ? isSought : "true"}
+     order by join_number desc limit $2`,
+    values,
   );
   const { rows, next } = toPage(found, limit, (row) => row.joinNumber);
   return { businesses: await withVenues(context, rows), next };
