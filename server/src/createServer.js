@@ -1,9 +1,6 @@
 import { API_BASE } from "@morselway/rules/links";
 import Fastify, { LogController } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 import { openContext } from "./context.js";
 import { listFeatures, mergeFeatures } from "./features.js";
 import { answerError } from "./http/answerError.js";
@@ -11,6 +8,7 @@ import { serveApi } from "./http/api.js";
 import { drainOnClose } from "./http/drain.js";
 import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { serveWebBuild } from "./http/webBuild.js";
+import { writeAnswers } from "./http/writeAnswers.js";
 import { startJobs } from "./jobs/runJobs.js";
 
 const MAX_JSON_BYTES = 64 * 1024;
@@ -34,7 +32,7 @@ export const createServer = async ({ settings, services, webBuild }) => {
     frameworkErrors: answerError,
   });
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(writeAnswers);
   http.setErrorHandler(answerError);
   http.addHook("onResponse", logAnswer);
   drainOnClose(http);

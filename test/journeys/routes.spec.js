@@ -144,7 +144,9 @@ test("an offline edit that missed another device's is kept beside it", async ({
   context,
   server,
 }) => {
+  const editorFetched = page.waitForResponse(/animatedScreens/);
   const { diner, route } = await openOwnRoute(page, server);
+  await (await editorFetched).finished();
   await context.setOffline(true);
   await tap(page, "Edit");
   await tap(page, "Remove Casa Verde");

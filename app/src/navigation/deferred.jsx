@@ -5,7 +5,7 @@ import { NO_ANSWER } from "../store/sendRequest";
 
 // Reanimated and the gesture handler are a quarter of the script, and three screens use them.
 // A browser fetches those after the first screen, all at once so that they share no eager chunk.
-const LOAD_AHEAD_MS = 2000;
+const LOAD_AHEAD_MS = 1000;
 
 let loaded = null;
 

@@ -29,7 +29,7 @@ export const serveApi = async (api, context) => {
     globalDecompression: false,
     // A stream costs more than the compression of one page of venues.
     syncThreshold: 64 * 1024,
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 1 },
   });
   await api.register(swagger, {
     openapi: {
