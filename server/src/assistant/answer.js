@@ -2,7 +2,7 @@ import { MAX_SUGGESTIONS } from "@morselway/rules/assistant";
 import { DAY_SECONDS } from "@morselway/rules/venues/clock";
 import { readPreferences } from "../accounts/preferences.js";
 import { Refusal } from "../errors.js";
-import { refund, spend } from "../system/rateLimit.js";
+import { spendRolling } from "../system/rateLimit.js";
 import { roundPosition, writeBrief } from "./brief.js";
 import { chooseCandidates } from "./candidates.js";
 import { readRecentReply, saveExchange } from "./messages.js";
@@ -14,7 +14,7 @@ const QUESTIONS_A_DAY = {
   max: 30,
   seconds: DAY_SECONDS,
   message:
-    "You've asked your 30 questions for today. The wheel and Plan my day still work.",
+    "You've asked 30 questions in the last 24 hours. The wheel and Plan my day still work.",
 };
 
 const askModel = async ({ model, log }, brief) => {
@@ -95,7 +95,7 @@ export const answerQuestion = async (context, userId, input) => {
       "Chat is off on this server. Try the wheel or Plan my day.",
     );
   }
-  await spend(context, QUESTIONS_A_DAY, userId);
+  const refund = await spendRolling(context, QUESTIONS_A_DAY, userId);
   try {
     return await saveExchange(
       context,
@@ -103,7 +103,7 @@ export const answerQuestion = async (context, userId, input) => {
       await compose(context, userId, input),
     );
   } catch (error) {
-    await refund(context, QUESTIONS_A_DAY, userId);
+    await refund();
     throw error;
   }
 };

@@ -7,6 +7,9 @@ import { Refusal } from "../errors.js";
 const counterKey = ({ settings }, limit, subject) =>
   hashSecret(settings, `${limit.name}\n${subject}`);
 
+const overLimit = ({ message }, retryAfterSeconds) =>
+  new Refusal(429, "too_many_requests", message, { retryAfterSeconds });
+
 /** Counts one use if the limit allows it, and says whether it did. */
 export const trySpend = async (context, limit, subject) => {
   const counted = await context.db.run(
@@ -36,9 +39,7 @@ export const spend = async (context, limit, subject) => {
   const retryAfterSeconds = counter
     ? Math.ceil((counter.resetsAt - context.now()) / 1000)
     : limit.seconds;
-  throw new Refusal(429, "too_many_requests", limit.message, {
-    retryAfterSeconds,
-  });
+  throw overLimit(limit, retryAfterSeconds);
 };
 
 /** Gives back a use that came to nothing. */
@@ -47,6 +48,19 @@ export const refund = (context, limit, subject) =>
     "update rate_counters set used = used - 1 where key = $1 and used > 0",
     [counterKey(context, limit, subject)],
   );
+
+/** Like `spend`, but each use lapses by itself, so the limit holds over any span. Returns how to refund it. */
+export const spendRolling = async (context, limit, subject) => {
+  for (let place = 0; place < limit.max; place += 1) {
+    const oneUse = { ...limit, name: `${limit.name} ${place}`, max: 1 };
+    if (await trySpend(context, oneUse, subject)) {
+      const key = counterKey(context, oneUse, subject);
+      return () =>
+        context.db.run("delete from rate_counters where key = $1", [key]);
+    }
+  }
+  throw overLimit(limit);
+};
 
 export const forgetLapsedCounters = ({ db, now }) =>
   db.run("delete from rate_counters where resets_at <= $1", [now()]);

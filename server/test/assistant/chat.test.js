@@ -72,6 +72,16 @@ test("30 of 40 questions sent at once to two processes are answered, and more th
   assert.equal((await ask(diner, "Hi")).status, 200);
 });
 
+test("no 24 hours hold more than 30 questions", async () => {
+  const diner = await server.signIn();
+  await ask(diner, "Hi");
+  server.clock.advance({ hours: 23 });
+  await Promise.all(Array.from({ length: 29 }, () => ask(diner, "Hi")));
+  server.clock.advance({ hours: 2 });
+  assert.equal((await ask(diner, "Hi")).status, 200);
+  assert.equal((await ask(diner, "Hi")).status, 429);
+});
+
 test("with nothing in range, the reply says so without asking the model", async () => {
   const { body } = await ask(await server.signIn(), "fail", {
     lat: -90,
