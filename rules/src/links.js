@@ -19,3 +19,7 @@ export const toAppPath = (path) => {
   const [, kind, rest] = /^\/?(venue|route)\/(.+)$/.exec(path) ?? [];
   return kind ? appPaths[kind]("") + rest : path;
 };
+
+/** A route's path, for the timetable of one day and start time. */
+export const withStart = (path, { date, time }) =>
+  `${path}?date=${date}&time=${time}`;

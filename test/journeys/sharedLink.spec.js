@@ -29,7 +29,7 @@ test("a friend opens a shared link signed out, with or without JavaScript", asyn
   await plain.getByText("Directions").click();
   await expect(plain.getByText(route.legs[0].steps[0].text)).toBeVisible();
 
-  await page.goto(link);
+  await page.goto(plain.url());
   await checkScreen(page, "shared-route");
   await page.getByRole("link", { name: "Casa Verde" }).click();
   await expect(
@@ -40,7 +40,7 @@ test("a friend opens a shared link signed out, with or without JavaScript", asyn
   await page.goBack();
   await page.getByRole("link", { name: "Use the web app" }).click();
   await expect(page.getByTestId("timetable-stop")).toContainText([
-    "Lantern Coffee",
+    /09:15.*Lantern Coffee/,
     "Casa Verde",
   ]);
   await expect(page.getByRole("heading", { name: TITLE })).toBeVisible();

@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import { selectWaitingWrite } from "../store/queue/writes";
+import { selectIsUnsent } from "../store/queue/writes";
 import { selectRoute } from "../store/routes/knownRoutes";
 import { useRouteQuery } from "../store/routes/routesApi";
 import { routeKey } from "../store/routes/routeWrites";
@@ -7,9 +7,7 @@ import { routeKey } from "../store/routes/routeWrites";
 /** `{route, query}` for an `id` or a link's `slug`: the route on the device, refreshed behind. */
 const useFoodRoute = ({ id, slug }) => {
   const route = useSelector((state) => selectRoute(state, { id, slug }));
-  const isUnsent = useSelector((state) =>
-    Boolean(selectWaitingWrite(state, routeKey(id))),
-  );
+  const isUnsent = useSelector((state) => selectIsUnsent(state, routeKey(id)));
   const query = useRouteQuery(
     { id, slug },
     { skip: isUnsent, refetchOnMountOrArgChange: true },

@@ -49,7 +49,9 @@ test("a shared link opens the route, with its path, timetable, directions, link 
   await tap("700 m · 9 min, to Mira");
   expect(screen.getByText("Walk from Lantern to Mira.")).toBeVisible();
   await tap("Share");
-  expect(sharedText()).toContain("https://morselway.test/route/their-slug");
+  expect(sharedText()).toMatch(
+    /https:\/\/morselway\.test\/route\/their-slug\?date=[\d-]{10}&time=16:00/,
+  );
   await tap(/Export as GPX/);
   expect(shareAsync).toHaveBeenCalledWith(
     expect.stringMatching(/harbour-walk\.gpx$/),
@@ -86,6 +88,21 @@ test("a private route is shared only after its owner gives it a link", async () 
   await tap("Create a link");
   await tap("Share the link");
   expect(sharedText()).toContain("/route/new-slug");
+});
+
+test("the start picked for one's own route is saved, and outlasts an edit", async () => {
+  const { api, path } = townWithRoute();
+  await signIn(api);
+  await renderApp({ api, path });
+  await tap(/^Today, from 17:00/);
+  await tap("Tomorrow", "radio");
+  await tap("An hour later");
+  await tap("Done");
+  expect(api.data.routes[0].startTime).toBe("18:00");
+
+  await tap("Edit");
+  await tap("Save route");
+  expect(await screen.findByText("Tomorrow, from 18:00")).toBeVisible();
 });
 
 test("a route whose link has died leaves the device", async () => {

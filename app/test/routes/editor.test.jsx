@@ -73,6 +73,9 @@ test("stops move without dragging, and leaving asks before the change is lost", 
     },
   );
   await tap("Gelato");
+  await tap("Make first");
+  expect(screen.getByText("Stop 1")).toBeVisible();
+  await tap("Make last");
   await tap("Move up");
   await tap("45 min", "radio");
   await tap("Done");

@@ -1,4 +1,4 @@
-import { appPaths, sharedPaths } from "@morselway/rules/links";
+import { appPaths, sharedPaths, withStart } from "@morselway/rules/links";
 import { formatDistance, formatDuration } from "@morselway/rules/measures";
 import { GPX_TYPE, gpxFileName, toGpx } from "@morselway/rules/routes/gpx";
 import { pathOf } from "@morselway/rules/routes/path";
@@ -56,7 +56,7 @@ const routePage = (settings, route, start) => {
         ${drawSketch(timetable, { width: 360, height: 230 })}
         ${pills(describeTotals(route))}
       </section>
-      ${openInApp(appPaths.route(route.shareSlug))}
+      ${openInApp(withStart(appPaths.route(route.shareSlug), start))}
       ${timetableCard(timetable, route.mode, start)}
       <a class="button secondary" href="${path}/gpx" download>Download GPX</a>
       ${creditsLine([OSM_CREDIT, ...route.stops.flatMap(({ venue }) => venue.credits)])}

@@ -1,6 +1,6 @@
 // What the phone's map and the browser's draw alike.
 
-const MIN_SPAN_DEGREES = 0.002;
+const MIN_SPAN_DEGREES = 0.0006;
 
 export const PATH = { width: 4, dashes: [2, 9] };
 

@@ -56,5 +56,8 @@ export const selectWaitingWrites = createSelector(
 export const selectWaitingWrite = (state, key) =>
   selectWaitingWrites(state).find((write) => write.key === key);
 
+export const selectIsUnsent = (state, key) =>
+  Boolean(selectWaitingWrite(state, key));
+
 export const { writeAdded, writesDropped } = queue.actions;
 export default queue;

@@ -13,6 +13,8 @@ const BLANK = {
   mode: "walk",
   visibility: "private",
   startTime: null,
+  // The day to show the timetable for, once the route is saved.
+  date: null,
   stops: [],
   isChanged: false,
 };

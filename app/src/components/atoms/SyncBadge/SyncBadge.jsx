@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import { selectWaitingWrite } from "../../../store/queue/writes";
+import { selectIsUnsent } from "../../../store/queue/writes";
 import useSettled from "../../../utils/useSettled";
 import Pill from "../Pill/Pill";
 
@@ -8,9 +8,7 @@ const GRACE_MS = 600;
 
 /** A cloud for as long as the queued write with the key `writeKey` is unsent. */
 const SyncBadge = ({ writeKey }) => {
-  const isWaiting = useSelector((state) =>
-    Boolean(selectWaitingWrite(state, writeKey)),
-  );
+  const isWaiting = useSelector((state) => selectIsUnsent(state, writeKey));
   const hasWaited = useSettled(isWaiting, GRACE_MS);
   if (!isWaiting || !hasWaited) return null;
   return (

@@ -35,7 +35,7 @@ const Draft = ({
           title="Use this plan"
           icon="checkmark"
           disabled={isPlanning}
-          onPress={() => openRouteEditor(draft)}
+          onPress={() => openRouteEditor({ ...draft, date: wish.date })}
           style={styles.action}
         />
       </Row>

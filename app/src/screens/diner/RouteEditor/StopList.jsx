@@ -29,9 +29,15 @@ const StopList = ({ draft: { stops, mode }, error, onChange }) => {
       moves: [
         { title: "Move up", icon: "arrow-up", to: order - 1 },
         { title: "Move down", icon: "arrow-down", to: order + 1 },
+        { title: "Make first", icon: "play-skip-back-outline", to: 0 },
+        {
+          title: "Make last",
+          icon: "play-skip-forward-outline",
+          to: others.length,
+        },
       ].map(({ to, ...move }) => ({
         ...move,
-        disabled: !stops[to],
+        disabled: !stops[to] || to === order,
         onPress: () => put(stops[order], to),
       })),
       onStay: (stayMinutes) => put({ ...stops[order], stayMinutes }, order),

@@ -47,7 +47,10 @@ const RouteEditor = ({ navigation }) => {
     };
     dispatch(saveRoute(route, saved));
     dispatch(draftSaved(route));
-    setExit({ name: "RouteDetail", params: { id: route.id } });
+    setExit({
+      name: "RouteDetail",
+      params: { id: route.id, ...(draft.date && { date: draft.date }) },
+    });
   };
   const remove = () => {
     dispatch(deleteRoute(draft.id));

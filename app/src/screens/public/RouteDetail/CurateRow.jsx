@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import ConfirmDialog from "../../../components/molecules/ConfirmDialog/ConfirmDialog";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
-import { selectWaitingWrite } from "../../../store/queue/writes";
+import { selectIsUnsent } from "../../../store/queue/writes";
 import { useCurateMutation } from "../../../store/routes/routesApi";
 import { routeKey } from "../../../store/routes/routeWrites";
 import { showError, showNotice } from "../../../utils/toast";
@@ -27,7 +27,7 @@ const CurateRow = ({ route }) => {
   const [curate, { isLoading }] = useCurateMutation();
   const [isAsking, setAsking] = useState(false);
   const isUnsent = useSelector((state) =>
-    Boolean(selectWaitingWrite(state, routeKey(route.id))),
+    selectIsUnsent(state, routeKey(route.id)),
   );
   const { title, done, ...question } = route.curated ? WITHDRAW : PUBLISH;
 

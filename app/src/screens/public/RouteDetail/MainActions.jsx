@@ -7,17 +7,19 @@ import { addressOf } from "../../../utils/useFoodRoute";
 import useOpenRouteEditor from "../../../utils/useOpenRouteEditor";
 import useStyles from "./styles";
 import useSaveCopy from "./useSaveCopy";
+import useStart from "./useStart";
 
 const MainActions = ({ route }) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const openEditor = useOpenRouteEditor();
+  const { date } = useStart(route);
   const saveCopy = useSaveCopy(route);
   const secondary = route.canEdit
     ? {
         title: "Edit",
         icon: "create-outline",
-        onPress: () => openEditor(route),
+        onPress: () => openEditor({ ...route, date }),
       }
     : { title: "Save copy", icon: "copy-outline", onPress: () => saveCopy() };
 

@@ -1,13 +1,13 @@
 import { THEMES } from "@morselway/rules/routes/themes";
 import {
   buildTimetable,
-  chooseStart,
   startInstant,
 } from "@morselway/rules/routes/timetable";
 import { VISIBILITIES } from "@morselway/rules/routes/vocabulary";
 import { dayName, joinFacts } from "@morselway/rules/routes/wording";
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useDispatch } from "react-redux";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Stack from "../../../components/atoms/Stack/Stack";
@@ -21,10 +21,10 @@ import Sheet from "../../../components/molecules/Sheet/Sheet";
 import StartPicker from "../../../components/molecules/StartPicker/StartPicker";
 import Timetable from "../../../components/molecules/Timetable/Timetable";
 import { isOwn } from "../../../store/routes/knownRoutes";
-import { routeKey } from "../../../store/routes/routeWrites";
-import useNow from "../../../utils/useNow";
+import { routeKey, saveRoute } from "../../../store/routes/routeWrites";
 import useStyles from "./styles";
 import SwapSheet from "./SwapSheet";
+import useStart from "./useStart";
 
 const originOf = (route) => {
   if (route.curated) return "Curated";
@@ -36,13 +36,18 @@ const originOf = (route) => {
 /** The map, totals and timetable, for the start in the screen's params. */
 const Outing = ({ route }) => {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const start = chooseStart(route, useRoute().params, useNow());
+  const start = useStart(route);
   const startsAt = startInstant(route, start);
   const timetable = buildTimetable(route, startsAt);
   const [isPicking, setPicking] = useState(false);
   const [swapping, setSwapping] = useState(null);
-  const stopPicking = () => setPicking(false);
+  const stopPicking = () => {
+    setPicking(false);
+    if (isOwn(route) && start.time !== route.startTime)
+      dispatch(saveRoute({ ...route, startTime: start.time }, route));
+  };
 
   return (
     <>

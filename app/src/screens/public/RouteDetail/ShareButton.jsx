@@ -1,4 +1,4 @@
-import { sharedPaths } from "@morselway/rules/links";
+import { sharedPaths, withStart } from "@morselway/rules/links";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/atoms/Button/Button";
@@ -8,15 +8,20 @@ import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { selectIsOnline } from "../../../store/connection";
 import { saveRoute } from "../../../store/routes/routeWrites";
 import useShare from "../../../utils/useShare";
+import useStart from "./useStart";
 
 /** Shares in one tap. A private route first asks to be given a link. */
 const ShareButton = ({ route }) => {
   const dispatch = useDispatch();
   const shareLink = useShare();
+  const start = useStart(route);
   const isOnline = useSelector(selectIsOnline);
   const [isAsking, setAsking] = useState(false);
   const share = () =>
-    shareLink(route.title, sharedPaths.route(route.shareSlug));
+    shareLink(
+      route.title,
+      withStart(sharedPaths.route(route.shareSlug), start),
+    );
   const close = () => setAsking(false);
   if (route.withdrawn) return null;
 

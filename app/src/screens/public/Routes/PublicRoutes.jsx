@@ -18,6 +18,8 @@ const NONE_YET = {
   community: "Be the first: build a route and share it with the community.",
 };
 
+const NEARBY_METERS = 50_000;
+
 const PublicRoutes = ({ tab }) => {
   const navigation = useNavigation();
   const openEditor = useOpenRouteEditor();
@@ -51,6 +53,9 @@ const PublicRoutes = ({ tab }) => {
     <RouteList
       items={loadedRows(query, "routes")}
       query={query}
+      sectionOf={({ distanceMeters }) =>
+        distanceMeters > NEARBY_METERS ? "In other cities" : null
+      }
       districts={districts}
       district={district}
       onDistrict={setDistrict}

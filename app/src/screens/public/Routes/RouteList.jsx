@@ -31,7 +31,7 @@ const Shortcuts = () => {
       ))}
       <Card onPress={() => navigation.navigate("PlanDay")}>
         <ListRow
-          icon="sparkles-outline"
+          icon="calendar-outline"
           title="Plan my day"
           detail="A route that is open when you are"
         >
