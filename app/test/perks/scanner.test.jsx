@@ -9,7 +9,7 @@ import { Camera } from "expo-camera";
 import { Linking } from "react-native";
 import { makeBusiness, makeCardToken } from "../support/endpoints/perks";
 import { createFakeApi, refusal } from "../support/fakeApi";
-import { renderApp, tap, wait } from "../support/renderApp";
+import { renderApp, tap, type, wait } from "../support/renderApp";
 import { signIn } from "../support/signIn";
 import { makeVenue } from "../support/venues";
 import { moveAppTo } from "./appState";
@@ -143,4 +143,14 @@ test("the camera is explained before the prompt, and works on returning from Set
   await moveAppTo("active");
   await tap("Turn the torch on");
   expect(camera().enableTorch).toBe(true);
+});
+
+test("after a card from a handheld reader, the field is ready for the next", async () => {
+  await openScanner();
+  await tap("Enter a code");
+  await type("Card code", NORA);
+  await tap("Check the code");
+  await tap("Confirm redemption");
+  await tap("Ready for the next card");
+  expect(screen.getByLabelText("Card code")).toHaveDisplayValue("");
 });

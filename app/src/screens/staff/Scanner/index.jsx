@@ -14,6 +14,7 @@ const Scanner = () => {
   const camera = useCamera();
   const { scan, till } = useTill();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
+  const [wasTyped, setWasTyped] = useState(false);
   const { data } = useRedeemedTodayInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
     refetchOnFocus: true,
@@ -21,6 +22,17 @@ const Scanner = () => {
   const today = data?.pages[0];
   const isIdle = scan.step === "ready";
   const hasCamera = camera.status === "starting" || camera.status === "ready";
+
+  const checkTyped = (code) => {
+    setWasTyped(true);
+    till.check(code);
+  };
+  // A till with a handheld reader gets its field back for the next card.
+  const clear = () => {
+    till.clear();
+    setIsEnteringCode(wasTyped);
+    setWasTyped(false);
+  };
 
   return (
     <Screen
@@ -41,10 +53,10 @@ const Scanner = () => {
         <Viewfinder camera={camera} isIdle={isIdle} onCode={till.see} />
       )}
       {!hasCamera && isIdle && <CameraAccess camera={camera} />}
-      {!isIdle && <Outcome scan={scan} onClear={till.clear} />}
+      {!isIdle && <Outcome scan={scan} onClear={clear} />}
       {isEnteringCode && (
         <CodeSheet
-          onCode={till.check}
+          onCode={checkTyped}
           onClose={() => setIsEnteringCode(false)}
         />
       )}
