@@ -1,3 +1,4 @@
+import { weeklyHours } from "@morselway/rules/venues/hours";
 import { screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
@@ -59,4 +60,12 @@ test("a wheel holds twelve at most, and no place that has closed", async () => {
   await screen.findByRole("button", { name: "Remove Place 13" });
   expect(wheelOf(12)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Add a place" })).toBeNull();
+});
+
+test("from a long list, the wheel passes over places that are shut just now", async () => {
+  const api = apiWithPlaces(14);
+  api.data.venues[0].openingHours = weeklyHours([]);
+  await openSignedIn("/wheel", api);
+  await screen.findByRole("button", { name: "Remove Place 7" });
+  expect(screen.queryByRole("button", { name: "Remove Place 1" })).toBeNull();
 });

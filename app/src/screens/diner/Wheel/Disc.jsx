@@ -8,6 +8,7 @@ import Text from "../../../components/atoms/Text/Text";
 import { useTheme } from "../../../theme/ThemeProvider";
 import useStyles from "./styles";
 
+const TWO_LINE_DEGREES = 45;
 const FILLS = ["brand", "sky", "verified", "perk", "danger", "violet"];
 
 // The last slice touches the first, so it may not start the colours again.
@@ -66,7 +67,7 @@ const Disc = ({ venues, rotation, winner }) => {
               variant="small"
               tone="white"
               bold
-              numberOfLines={1}
+              numberOfLines={slice >= TWO_LINE_DEGREES ? 2 : 1}
               allowFontScaling={false}
               style={styles.name}
             >

@@ -22,7 +22,7 @@ export default createStyles(({ colours, size }) => {
     },
     disc: { ...circle(312), overflow: "hidden" },
     spoke: { alignItems: "flex-end", justifyContent: "center" },
-    name: { maxWidth: size(102), marginRight: size(18) },
+    name: { maxWidth: size(104), marginRight: size(14), textAlign: "right" },
     hub: { ...circle(58), ...plate, position: "absolute" },
     pointer: {
       position: "absolute",

@@ -1,3 +1,4 @@
+import { openStateAt } from "@morselway/rules/venues/hours";
 import { WHEEL_SIZE } from "@morselway/rules/wheel";
 import { useState } from "react";
 import { useSelector } from "react-redux";
@@ -7,8 +8,18 @@ import { useChat } from "../../../store/assistant/chat";
 import { selectSearch } from "../../../store/discovery/filters";
 import { useNearbyInfiniteQuery } from "../../../store/discovery/venuesApi";
 
-// A long list starts the wheel with fewer, leaving room to add.
+// A long list starts the wheel with fewer, leaving room to add. Shut places come last.
 const FROM_A_LONG_LIST = 6;
+
+const startersFrom = (offered) => {
+  if (offered.length <= WHEEL_SIZE.max) return offered;
+  const now = new Date();
+  const isShut = (venue) => openStateAt(venue, now).state === "closed";
+  return [
+    ...offered.filter((venue) => !isShut(venue)),
+    ...offered.filter(isShut),
+  ].slice(0, FROM_A_LONG_LIST);
+};
 
 const suggestedIn = (messages = [], replyId) => {
   const replies = messages.filter(({ venues }) => venues.length > 0);
@@ -35,11 +46,7 @@ const useCandidates = (source, replyId) => {
 
   return {
     offered,
-    venues:
-      changed[source] ??
-      (offered.length > WHEEL_SIZE.max
-        ? offered.slice(0, FROM_A_LONG_LIST)
-        : offered),
+    venues: changed[source] ?? startersFrom(offered),
     setVenues: (venues) => setChanged({ ...changed, [source]: venues }),
     awaitedQuery: isAwaited ? query : null,
   };
