@@ -8,3 +8,4 @@ const show = (type, visibilityTime) => (message) => {
 
 export const showNotice = show("success", 3000);
 export const showError = show("error", 6000);
+export const hideToast = () => Toast.hide();

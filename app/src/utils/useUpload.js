@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { showError } from "./toast";
+import { hideToast, showError } from "./toast";
 
 /**
  * Follows a `receiptUpload` mutation. `send` says whether it went through and shows why not;
@@ -8,6 +8,8 @@ import { showError } from "./toast";
 const useUpload = ([upload, { data, isLoading }], title) => {
   const [progress, setProgress] = useState(0);
   const send = async (contents) => {
+    // The last try's failure must not stand over this one's success.
+    hideToast();
     setProgress(0);
     const { error } = await upload({ ...contents, onProgress: setProgress });
     if (error) showError(error.message);

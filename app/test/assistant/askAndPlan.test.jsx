@@ -1,5 +1,5 @@
 import { plan, planInput } from "@morselway/rules/planner/schemas";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { askForCode, typeCode } from "../account/steps";
 import { refusal } from "../support/fakeApi";
 import { renderApp, tap, type, wait } from "../support/renderApp";
@@ -76,6 +76,19 @@ describe("Ask", () => {
     ).toHaveLength(2);
     expect(screen.queryByLabelText("Your question")).toBeNull();
   });
+});
+
+test("an unsent question leaves with its account", async () => {
+  await openSignedIn("/ask");
+  await type("Your question", "Somewhere to propose");
+  fireEvent.press(screen.getByLabelText("Profile"));
+  await wait();
+  await tap(/^Settings/);
+  await tap("Sign out");
+  await tap("Yes, sign out");
+  fireEvent.press(screen.getByLabelText("Ask"));
+  await wait();
+  expect(screen.getByLabelText("Your question")).toHaveDisplayValue("");
 });
 
 describe("Plan my day", () => {

@@ -7,11 +7,12 @@ export default createStyles(({ colours, size }) => ({
     borderRadius: size(12),
     borderWidth: 1,
     borderColor: colours.control,
+    outlineColor: colours.brand,
     backgroundColor: colours.card,
     color: colours.ink,
     // Safari zooms the page in on anything smaller.
     fontSize: 16,
   },
   multiline: { minHeight: size(120), textAlignVertical: "top" },
-  invalid: { borderColor: colours.danger },
+  invalid: { borderColor: colours.danger, outlineColor: colours.danger },
 }));

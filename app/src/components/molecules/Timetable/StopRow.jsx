@@ -1,7 +1,7 @@
 import { describeStop } from "@morselway/rules/routes/wording";
 import useOpenVenue from "../../../utils/useOpenVenue";
 import Button from "../../atoms/Button/Button";
-import Pill from "../../atoms/Pill/Pill";
+import PerkPill from "../../atoms/PerkPill/PerkPill";
 import Row from "../../atoms/Row/Row";
 import StopNumber from "../../atoms/StopNumber/StopNumber";
 import Text from "../../atoms/Text/Text";
@@ -31,7 +31,7 @@ const StopRow = ({ stop, onSwap }) => {
           </Text>
           {venue.perk && !problem && (
             <Row style={styles.perk}>
-              <Pill title={venue.perk} icon="gift-outline" tone="perk" />
+              <PerkPill venue={venue} />
             </Row>
           )}
         </Touchable>

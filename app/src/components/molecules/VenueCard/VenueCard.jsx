@@ -2,7 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import useOpenVenue from "../../../utils/useOpenVenue";
 import Card from "../../atoms/Card/Card";
-import Pill from "../../atoms/Pill/Pill";
+import PerkPill from "../../atoms/PerkPill/PerkPill";
 import Row from "../../atoms/Row/Row";
 import Stack from "../../atoms/Stack/Stack";
 import Text from "../../atoms/Text/Text";
@@ -39,9 +39,7 @@ const VenueCard = ({ venue, note, badge }) => {
               <Facts venue={venue} />
             </View>
             <VenuePills venue={venue} most={venue.perk ? 1 : 2}>
-              {venue.perk && (
-                <Pill title={venue.perk} icon="gift-outline" tone="perk" />
-              )}
+              <PerkPill venue={venue} />
               {badge}
             </VenuePills>
           </Stack>

@@ -13,7 +13,7 @@ export const OTHER_WAYS = [
     screen: "PlanDay",
     icon: "calendar-outline",
     title: "Plan my day",
-    detail: "A route that fits your tastes and the clock",
+    detail: "A route that is open when you are",
   },
 ];
 

@@ -2,7 +2,7 @@ import Chip from "../../../components/atoms/Chip/Chip";
 import IconTile from "../../../components/atoms/IconTile/IconTile";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Text from "../../../components/atoms/Text/Text";
-import Notice from "../../../components/molecules/Notice/Notice";
+import LoadFailure from "../../../components/molecules/LoadFailure/LoadFailure";
 import QueryState from "../../../components/molecules/QueryState/QueryState";
 import OtherWays from "./OtherWays";
 import useStyles from "./styles";
@@ -20,11 +20,7 @@ const Welcome = ({ chat, onAsk }) => {
   return (
     <>
       {chat.isError && (
-        <Notice
-          tone="perk"
-          text="Your earlier messages didn't load."
-          action={{ title: "Try again", onPress: () => chat.refetch() }}
-        />
+        <LoadFailure what="Your earlier messages" query={chat} />
       )}
       <Stack gap={8} style={styles.welcome}>
         <IconTile icon="sparkles-outline" large />

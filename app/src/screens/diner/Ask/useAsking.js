@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { useSelector } from "react-redux";
+import { selectLastUser } from "../../../store/account/session";
 import { useAskMutation } from "../../../store/assistant/chat";
 import { selectCentre } from "../../../store/discovery/place";
 import { showError } from "../../../utils/toast";
@@ -16,6 +17,14 @@ const useAsking = () => {
   const [post, { isLoading, error, reset }] = useAskMutation();
   const [typed, setTyped] = useState("");
   const [sent, setSent] = useState(null);
+
+  // A guest's words carry over into their account, but an account's leave with it.
+  const userId = useSelector(selectLastUser)?.id;
+  const [typistId, setTypistId] = useState(userId);
+  if (userId !== typistId) {
+    setTypistId(userId);
+    if (typistId) setTyped("");
+  }
 
   const send = useAfterSignIn("Sign in to ask the assistant.", async (text) => {
     Keyboard.dismiss();

@@ -1,6 +1,7 @@
 import { describeLeg, joinFacts } from "@morselway/rules/routes/wording";
 import { describeOpenState } from "@morselway/rules/venues/hoursText";
 import Card from "../../../components/atoms/Card/Card";
+import PerkPill from "../../../components/atoms/PerkPill/PerkPill";
 import Pill from "../../../components/atoms/Pill/Pill";
 import Row from "../../../components/atoms/Row/Row";
 import SectionTitle from "../../../components/atoms/SectionTitle/SectionTitle";
@@ -31,9 +32,7 @@ const NextStop = ({ route, stop }) => {
           tone={HOURS_TONES[state]}
           title={joinFacts(label, detail)}
         />
-        {venue.perk && (
-          <Pill icon="gift-outline" tone="perk" title={venue.perk} />
-        )}
+        <PerkPill venue={venue} />
       </Row>
       {leg && (
         <Text variant="small" bold>

@@ -1,3 +1,4 @@
+import { joinFacts } from "@morselway/rules/routes/wording";
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
@@ -18,9 +19,7 @@ const DecisionHeader = ({ lastOutcome, busy, onSkip }) => {
         Check receipt
       </Text>
       <Text variant="caption" tone="white" role="status" numberOfLines={2}>
-        {[waiting > 0 && `${waiting} waiting`, lastOutcome]
-          .filter(Boolean)
-          .join(" · ")}
+        {joinFacts(waiting > 0 && `${waiting} waiting`, lastOutcome)}
       </Text>
     </Stack>
   );

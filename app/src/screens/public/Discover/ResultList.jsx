@@ -2,6 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useDispatch, useSelector } from "react-redux";
 import CardList from "../../../components/molecules/CardList/CardList";
 import DistrictList from "../../../components/molecules/DistrictList/DistrictList";
+import LoadFailure from "../../../components/molecules/LoadFailure/LoadFailure";
 import Notice from "../../../components/molecules/Notice/Notice";
 import VenueCard from "../../../components/molecules/VenueCard/VenueCard";
 import { loadedRows } from "../../../store/api";
@@ -46,12 +47,7 @@ const ResultList = ({ notice, empty }) => {
   const above = [
     notice && <Notice key="notice" text={notice} />,
     fallback?.length > 0 && (
-      <Notice
-        key="failure"
-        icon="cloud-offline-outline"
-        text="Nearby places didn't load."
-        action={{ title: "Try again", onPress: () => query.refetch() }}
-      />
+      <LoadFailure key="failure" what="Nearby places" query={query} />
     ),
     districts.length > 0 && (
       <DistrictList

@@ -1,3 +1,4 @@
+import { joinFacts } from "@morselway/rules/routes/wording";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Text from "../../../components/atoms/Text/Text";
@@ -7,9 +8,10 @@ import useStyles from "./styles";
 
 const captionFor = ({ photoRefs, photoCredits }, index) => {
   const authors = photoCredits[index]?.map(({ text }) => text).join(", ");
-  return [authors && `Photo: ${authors}`, `${index + 1} of ${photoRefs.length}`]
-    .filter(Boolean)
-    .join(" · ");
+  return joinFacts(
+    authors && `Photo: ${authors}`,
+    `${index + 1} of ${photoRefs.length}`,
+  );
 };
 
 const Photos = ({ venue }) => {

@@ -5,7 +5,7 @@ import Button from "../../../../components/atoms/Button/Button";
 import Card from "../../../../components/atoms/Card/Card";
 import SectionTitle from "../../../../components/atoms/SectionTitle/SectionTitle";
 import ListRow from "../../../../components/molecules/ListRow/ListRow";
-import Notice from "../../../../components/molecules/Notice/Notice";
+import LoadFailure from "../../../../components/molecules/LoadFailure/LoadFailure";
 import OwnReviewCard from "../../../../components/molecules/OwnReviewCard/OwnReviewCard";
 import QueryState from "../../../../components/molecules/QueryState/QueryState";
 import ReportSheet from "../../../../components/molecules/ReportSheet/ReportSheet";
@@ -71,11 +71,7 @@ const Reviews = ({ venue }) => {
         </Card>
       )}
       {query.isError ? (
-        <Notice
-          icon="cloud-offline-outline"
-          text="The reviews didn't load."
-          action={{ title: "Try again", onPress: () => query.refetch() }}
-        />
+        <LoadFailure what="The reviews" query={query} />
       ) : (
         !query.currentData && <QueryState query={query} />
       )}
