@@ -105,7 +105,7 @@ test("a till without a camera is told how to allow it, and can enter a code", as
   const account = await signIn(till, server, diner.email);
   await till.context().clearPermissions();
   await openScanner(till, server);
-  await expect(heading(till, "Scan a member’s card")).toBeVisible();
+  await expect(heading(till, "Scan a member's card")).toBeVisible();
   await checkScreen(till, "scanner-invitation");
 
   await till.context().grantPermissions([]);
