@@ -62,7 +62,7 @@ const Credits = () => {
         )}
       </Card>
       <Text variant="small" tone="muted" centred>
-        Outside ratings and photos name their source on each place’s page.
+        Outside ratings and photos name their source on each place&apos;s page.
       </Text>
     </Screen>
   );
