@@ -13,9 +13,23 @@ return cube_enlarge(cube(array[
 ]), 0.5e-6, 3);
 
 -- One bit for each label. Labels share bits, so a mask can only rule a venue out, but it does so quickly.
+-- In plain SQL it would be planned again for every search.
 create function label_mask(labels text[]) returns bigint
+language plpgsql immutable strict parallel safe as $$
+declare
+  label text;
+  mask bigint := 0;
+begin
+  foreach label in array labels loop
+    mask := mask | (1::bigint << (hashtext(label) & 63));
+  end loop;
+  return mask;
+end $$;
+
+-- 2 for vegan, 1 for only vegetarian, else 0.
+create function diet_rank(tags text[]) returns integer
 immutable parallel safe
-return (select coalesce(bit_or(1::bigint << (hashtext(label) & 63)), 0) from unnest(labels) as label);
+return case when 'vegan' = any(tags) then 2 when 'vegetarian' = any(tags) then 1 else 0 end;
 
 -- The first letters of some labels, as numbers, from the lowest to the highest.
 create function initials(labels text[]) returns int4range
@@ -98,12 +112,12 @@ create table venues (
 
 -- A circle is a run of longitudes in each of a few bands. The index holds what a search filters
 -- and sorts on, so that only a page's own rows are read from the table.
-create index venues_by_band on venues (band, lng, price_key, cuisine_from, cuisine_before)
+create index venues_by_band on venues (band, lng, price_key, diet_rank(tags), cuisine_from, cuisine_before)
   include (app_tenths, external_tenths, key, labels, lat, point, cuisine, atmosphere, tags)
   where listed;
 
 create index venues_top_rated
-  on venues (band, lng, price_key, cuisine_from, cuisine_before, app_tenths, external_tenths)
+  on venues (band, lng, price_key, diet_rank(tags), cuisine_from, cuisine_before, app_tenths, external_tenths)
   include (key, labels, point, cuisine, atmosphere, tags)
   where listed and greatest(app_tenths, external_tenths) >= 45;
 

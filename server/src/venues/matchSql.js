@@ -6,6 +6,9 @@ import { holdsWords } from "./searchText.js";
 // As in the `band` column.
 const BANDS_PER_DEGREE = 400;
 
+// As `diet_rank` gives them.
+const DIET_RANKS = { vegetarian: 1, vegan: 2 };
+
 export const KM_PER_DEGREE = toRadians(EARTH_RADIUS_METERS) / 1000;
 
 const isInBox = ({ lat, lng, radiusKm }, bind) => {
@@ -39,15 +42,17 @@ export const isInside = (circle, bind) => {
 };
 
 // Looser than the filters, but the index tests ranges by itself, which is several times quicker.
-const rangesOf = ({ budget, cuisine }, bind) => {
+const rangesOf = ({ budget, cuisine, tags }, bind) => {
   const [least, most] = [Math.min, Math.max].map(
     (pick) => (numbers) => once(`${bind(pick(...numbers))}::smallint`),
   );
   const initials = cuisine?.map((id) => id.charCodeAt(0));
+  const diets = tags?.map((tag) => DIET_RANKS[tag] ?? 0);
   return [
     budget?.length && `price_key between ${least(budget)} and ${most(budget)}`,
     initials?.length &&
       `cuisine_from <= ${most(initials)} and cuisine_before > ${least(initials)}`,
+    diets?.length && `diet_rank(tags) >= ${least(diets)}`,
   ];
 };
 
