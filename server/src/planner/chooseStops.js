@@ -11,6 +11,10 @@ const MEASURED_BY_STREET = 8;
 const FINALISTS = 2;
 // The way to the first stop matters less than the ways between stops.
 const APPROACH_SHARE = 0.25;
+const PLEASANT_STROLL_METERS = 60;
+
+// Four counters of one food hall are no outing, so too close costs like too far.
+const costOfWay = (meters) => Math.abs(meters - PLEASANT_STROLL_METERS);
 
 const byCost = (one, other) => one.cost - other.cost;
 
@@ -65,7 +69,9 @@ const nextStop = async ({ streets }, wish, course, stops) => {
           stops,
           arrivesAt: minutesAfter(leavesAt, travelMinutes(leg.seconds)),
         });
-        return visit ? { ...visit, leg, cost: visit.cost + leg.meters } : [];
+        return visit
+          ? { ...visit, leg, cost: visit.cost + costOfWay(leg.meters) }
+          : [];
       })
       .sort(byCost);
   const best = (count, visits) =>
