@@ -33,6 +33,8 @@ const openStore = async (services) => {
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // By default an answer waits for the next frame before it starts to render.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   });
 
   const stops = [keepStored(store, storedSlices), listeners.clearListeners];

@@ -84,7 +84,7 @@ const CardList = ({
         )
       }
       onEndReached={loadMore}
-      initialNumToRender={6}
+      initialNumToRender={5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
